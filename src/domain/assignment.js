@@ -1,0 +1,50 @@
+import { findById } from 'utils/collections';
+
+import { listAllActivities } from './activityLog';
+import { listActiveClients } from './clients';
+
+/**
+ * Whom an activity is for.
+ * @typedef {{ clientId: ?string, projectId: ?string }} Assignment
+ */
+
+/** Returns the message for an Assignment that cannot receive new work, or null if it can. */
+export function getAssignmentError({ clients, projects }, { clientId, projectId }) {
+  const client = findById(clients, clientId);
+  if (!client) return 'Choose a client.';
+  if (client.archived) return 'This client is archived. Choose another one.';
+  if (projectId === null) return null;
+
+  const project = findById(projects, projectId);
+  if (project?.clientId !== clientId) return 'Choose one of this client’s projects.';
+  return project.status === 'closed' ? 'This project is closed. Choose another one.' : null;
+}
+
+/** Returns as much of an Assignment as can still receive new work. */
+export function getAvailableAssignment(data, { clientId, projectId }) {
+  const candidates = [
+    { clientId, projectId },
+    { clientId, projectId: null },
+  ];
+  const assignment = candidates.find((candidate) => !getAssignmentError(data, candidate));
+  return assignment ?? { clientId: null, projectId: null };
+}
+
+/**
+ * Returns the Assignment to preselect: that of the last activity created, else the only client.
+ * @param {import('./changes').AppData} data
+ * @param {string} [clientId] Limits the choice to this client.
+ * @returns {Assignment}
+ */
+export function getDefaultAssignment(data, clientId) {
+  let lastCreated = { clientId, projectId: null, createdAt: '' };
+  listAllActivities(data.activityLog).forEach((activity) => {
+    if (clientId && activity.clientId !== clientId) return;
+    if (activity.createdAt >= lastCreated.createdAt) lastCreated = activity;
+  });
+
+  const assignment = getAvailableAssignment(data, lastCreated);
+  if (assignment.clientId) return assignment;
+  const activeClients = listActiveClients(data.clients);
+  return { clientId: activeClients.length === 1 ? activeClients[0].id : null, projectId: null };
+}

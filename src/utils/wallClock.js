@@ -1,0 +1,38 @@
+import { parseISO } from 'date-fns/parseISO';
+
+const MS_PER_MINUTE = 60_000;
+
+/**
+ * What a calendar and a clock show in some zone.
+ * @typedef {{ date: string, time: string }} WallClock 'YYYY-MM-DD' and 'HH:mm'.
+ */
+
+/**
+ * @param {number} epochMs
+ * @returns {number} The phone's offset at that instant, in minutes east of UTC.
+ */
+export function getUtcOffsetMinutes(epochMs) {
+  // Subtracting from 0 avoids the -0 that negation gives in UTC.
+  return 0 - new Date(epochMs).getTimezoneOffset();
+}
+
+/**
+ * @param {number} epochMs
+ * @param {?number} fixedOffsetMinutes Minutes east of UTC, or null for the phone's zone.
+ * @returns {WallClock}
+ */
+export function convertToWallClock(epochMs, fixedOffsetMinutes) {
+  const offsetMinutes = fixedOffsetMinutes ?? getUtcOffsetMinutes(epochMs);
+  const isoText = new Date(epochMs + offsetMinutes * MS_PER_MINUTE).toISOString();
+  return { date: isoText.slice(0, 10), time: isoText.slice(11, 16) };
+}
+
+/**
+ * @param {WallClock} wallClock Its time may also carry seconds.
+ * @param {?number} fixedOffsetMinutes Minutes east of UTC, or null for the phone's zone.
+ * @returns {number} Epoch milliseconds.
+ */
+export function convertToEpochMs({ date, time }, fixedOffsetMinutes) {
+  if (fixedOffsetMinutes === null) return parseISO(`${date}T${time}`).getTime();
+  return parseISO(`${date}T${time}Z`).getTime() - fixedOffsetMinutes * MS_PER_MINUTE;
+}
