@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { TextInput } from 'react-native';
 
 /** A date picker that tests type into. Like the system pickers, it stays within its bounds. */
 export default function FakeDatePicker({
@@ -10,6 +9,8 @@ export default function FakeDatePicker({
   onConfirm,
   renderDialog,
 }) {
+  // Required at render time, so that tests under plain Node can import the fake services.
+  const { TextInput } = require('react-native');
   const [selection, setSelection] = useState(value);
 
   function clampSelection() {
