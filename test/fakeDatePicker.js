@@ -14,8 +14,8 @@ export default function FakeDatePicker({
   const [selection, setSelection] = useState(value);
 
   function clampSelection() {
-    if (mode === 'date' && minimumDate && selection < minimumDate) return minimumDate;
-    if (mode === 'date' && maximumDate && selection > maximumDate) return maximumDate;
+    if (minimumDate && selection < minimumDate) return minimumDate;
+    if (maximumDate && selection > maximumDate) return maximumDate;
     return selection;
   }
 
