@@ -1,0 +1,77 @@
+import { forEachInBatches } from 'utils/batches';
+import { AppError } from 'utils/errors';
+
+import { buildActivity } from '../activities';
+import { listAllActivities } from '../activityLog';
+import { activitySchema, validateRecord } from '../schemas';
+import { buildTiming } from '../timing';
+import { planImport } from './plan';
+import { splitProgress } from './progress';
+import { isFileSettled } from './questions';
+
+function buildImportedActivity(settings, addition, context) {
+  const { entry, client, project, startMs, workClass, rateOverride } = addition;
+  const fields = {
+    clientId: client.id,
+    projectId: project?.id ?? null,
+    category: entry.category,
+    workClass,
+    rateOverride,
+    note: entry.note,
+    ...buildTiming(startMs, entry.durationSec, entry.utcOffsetMinutes),
+  };
+  // The client and project may not be stored yet, so the rate is resolved against them directly.
+  const rateSources = { settings, clients: [client], projects: project ? [project] : [] };
+  return validateRecord(activitySchema, buildActivity(rateSources, fields, context));
+}
+
+/**
+ * Command: stores what planImport finds new, with the same input. It plans against the latest
+ * data, so running it twice adds nothing.
+ */
+export async function importEntries(data, { parsedFile, answers, onProgress }, context) {
+  const [onPlanProgress, onBuildProgress] = splitProgress(onProgress, 2);
+  const plan = await planImport(data, { parsedFile, answers, onProgress: onPlanProgress }, context);
+  if (!isFileSettled(parsedFile, answers) || plan.additions.some(({ client }) => !client)) {
+    throw new AppError('answers lacks a required answer', {
+      userMessage: 'Answer the questions about this file first.',
+    });
+  }
+
+  const activities = [];
+  await forEachInBatches(
+    plan.additions,
+    (addition) => activities.push(buildImportedActivity(data.settings, addition, context)),
+    onBuildProgress,
+  );
+  return {
+    clients: { put: plan.newClients },
+    projects: { put: plan.newProjects },
+    activities: { put: activities },
+  };
+}
+
+/**
+ * Command: deletes what the Change of importEntries added. A new client or project stays if other
+ * records have come to refer to it.
+ */
+export function undoImport(data, { clients, projects, activities }) {
+  const listIds = (records) => records.map((record) => record.id);
+  const activityIds = new Set(listIds(activities.put));
+  const keptActivities = listAllActivities(data.activityLog).filter(
+    (activity) => !activityIds.has(activity.id),
+  );
+
+  const usedProjectIds = new Set(keptActivities.map((activity) => activity.projectId));
+  const projectIds = new Set(listIds(projects.put).filter((id) => !usedProjectIds.has(id)));
+  const keptProjects = data.projects.filter((project) => !projectIds.has(project.id));
+
+  const usedClientIds = new Set(
+    [...keptActivities, ...keptProjects].map(({ clientId }) => clientId),
+  );
+  return {
+    clients: { remove: listIds(clients.put).filter((id) => !usedClientIds.has(id)) },
+    projects: { remove: [...projectIds] },
+    activities: { remove: [...activityIds] },
+  };
+}
