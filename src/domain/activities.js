@@ -3,7 +3,7 @@ import { AppError } from 'utils/errors';
 import { findActivity } from './activityLog';
 import { getAssignmentError } from './assignment';
 import { createRecordMetadata, reviseRecord } from './changes';
-import { hasRateInputChanged, resolveRateByIds } from './rates';
+import { resolveEditedRate, resolveRateByIds } from './rates';
 import { activitySchema, validateRecord } from './schemas';
 import { getTimingError, resolveTiming } from './timing';
 
@@ -59,9 +59,7 @@ export function updateActivity(data, { id, timingEdits = {}, ...fields }, { now 
 export function putRevisedActivity(data, { original, activity, timingError }) {
   const isReassigned =
     activity.clientId !== original.clientId || activity.projectId !== original.projectId;
-  const rateApplied = hasRateInputChanged(original, activity)
-    ? resolveRateByIds(data, activity).rate
-    : original.rateApplied;
+  const rateApplied = resolveEditedRate(data, original, activity).rate;
   return putValidActivity(
     { ...activity, rateApplied },
     { clientId: isReassigned ? getAssignmentError(data, activity) : null, timing: timingError },

@@ -82,9 +82,13 @@ export function getAllTimeRange(log, today) {
   return { startDate: dates[0], endDate: dates[2] };
 }
 
+/** Returns whether a finished activity of this many seconds counts. */
+export function isValidDuration(durationSec) {
+  return durationSec > 0 && durationSec <= MAX_DURATION_SEC;
+}
+
 function getCountedDate({ state, durationSec, localDate }) {
-  const isCounted = state === 'done' && durationSec > 0 && durationSec <= MAX_DURATION_SEC;
-  return isCounted ? localDate : null;
+  return state === 'done' && isValidDuration(durationSec) ? localDate : null;
 }
 
 // The id breaks ties, so the order is the same after a reload or a restore.

@@ -1,12 +1,21 @@
-import { findById } from 'utils/collections';
+import { findById, groupByKey } from 'utils/collections';
+import { sortByName } from 'utils/names';
 
 import { listAllActivities } from './activityLog';
-import { listActiveClients } from './clients';
+import { getClientName, listActiveClients } from './clients';
 
 /**
  * Whom an activity is for.
  * @typedef {{ clientId: ?string, projectId: ?string }} Assignment
  */
+
+/** Returns `{ clientName, projectName }` for an Assignment. Without a project, that is undefined. */
+export function getAssignmentNames({ clients, projects }, { clientId, projectId }) {
+  return {
+    clientName: getClientName(findById(clients, clientId)),
+    projectName: findById(projects, projectId)?.name,
+  };
+}
 
 /** Returns the message for an Assignment that cannot receive new work, or null if it can. */
 export function getAssignmentError({ clients, projects }, { clientId, projectId }) {
@@ -18,6 +27,23 @@ export function getAssignmentError({ clients, projects }, { clientId, projectId 
   const project = findById(projects, projectId);
   if (project?.clientId !== clientId) return 'Choose one of this client’s projects.';
   return project.status === 'closed' ? 'This project is closed. Choose another one.' : null;
+}
+
+/**
+ * Lists every Assignment that can receive new work, with its `client` and `project` records: each
+ * client without a project, followed by its active projects.
+ */
+export function listAvailableAssignments({ clients, projects }) {
+  const activeProjects = sortByName(projects.filter((project) => project.status === 'active'));
+  const projectsByClient = groupByKey(activeProjects, (project) => project.clientId);
+  return listActiveClients(clients).flatMap((client) =>
+    [null, ...(projectsByClient.get(client.id) ?? [])].map((project) => ({
+      clientId: client.id,
+      projectId: project?.id ?? null,
+      client,
+      project,
+    })),
+  );
 }
 
 /** Returns as much of an Assignment as can still receive new work. */

@@ -1,10 +1,12 @@
 import { findById } from 'utils/collections';
 import { AppError } from 'utils/errors';
-import { normalizeName, sortByName } from 'utils/names';
+import { hasDuplicateName, sortByName } from 'utils/names';
 
 import { hasActivity } from './activityLog';
 import { createRecordMetadata, reviseRecord } from './changes';
 import { clientSchema, validateRecord } from './schemas';
+
+const DUPLICATE_NAME_MESSAGE = 'Another client has this name. Choose a different one.';
 
 /** Returns the name to show for a client, which is undefined if its record was lost. */
 export function getClientName(client) {
@@ -14,6 +16,14 @@ export function getClientName(client) {
 /** Returns the clients that are not archived, in alphabetical order. */
 export function listActiveClients(clients) {
   return sortByName(clients.filter((client) => !client.archived));
+}
+
+/** Returns whether another client that is not archived has this client's name. */
+export function isClientNameTaken(clients, client) {
+  return hasDuplicateName(
+    clients.filter((other) => !other.archived),
+    client,
+  );
 }
 
 /** Returns a new, unvalidated client with defaults for the fields that are not given. */
@@ -26,7 +36,8 @@ export function saveClient(data, { id, ...fields }, context) {
   const client = id
     ? reviseRecord(findById(data.clients, id), fields, context.now)
     : buildClient(fields, context);
-  const ruleErrors = { name: getDuplicateNameError(data.clients, client) };
+  const isDuplicate = !client.archived && isClientNameTaken(data.clients, client);
+  const ruleErrors = { name: isDuplicate ? DUPLICATE_NAME_MESSAGE : null };
   return { clients: { put: [validateRecord(clientSchema, client, ruleErrors)] } };
 }
 
@@ -44,13 +55,4 @@ export function deleteClient(data, { id }) {
   }
   const projects = data.projects.filter((project) => project.clientId === id);
   return { clients: { remove: [id] }, projects: { remove: projects.map((project) => project.id) } };
-}
-
-function getDuplicateNameError(clients, { id, name, archived }) {
-  if (archived) return null;
-  const nameKey = normalizeName(name);
-  const isDuplicate = clients.some(
-    (other) => other.id !== id && !other.archived && normalizeName(other.name) === nameKey,
-  );
-  return isDuplicate ? 'Another client has this name. Choose a different one.' : null;
 }

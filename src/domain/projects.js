@@ -1,10 +1,12 @@
 import { findById } from 'utils/collections';
 import { AppError } from 'utils/errors';
-import { normalizeName, sortByName } from 'utils/names';
+import { hasDuplicateName, sortByName } from 'utils/names';
 
 import { hasActivity } from './activityLog';
 import { createRecordMetadata, reviseRecord } from './changes';
 import { projectSchema, validateRecord } from './schemas';
+
+const DUPLICATE_NAME_MESSAGE = 'This client has a project with this name. Choose a different one.';
 
 export const NO_PROJECT_NAME = 'No project';
 
@@ -42,7 +44,11 @@ export function saveProject(data, { id, ...fields }, context) {
   const project = id
     ? reviseRecord(findById(data.projects, id), fields, context.now)
     : buildProject(fields, context);
-  const ruleErrors = { name: getDuplicateNameError(data.projects, project) };
+  const isDuplicate = hasDuplicateName(
+    listClientProjects(data.projects, project.clientId),
+    project,
+  );
+  const ruleErrors = { name: isDuplicate ? DUPLICATE_NAME_MESSAGE : null };
   return { projects: { put: [validateRecord(projectSchema, project, ruleErrors)] } };
 }
 
@@ -59,13 +65,4 @@ export function deleteProject(data, { id }) {
     });
   }
   return { projects: { remove: [id] } };
-}
-
-function getDuplicateNameError(projects, { id, clientId, name }) {
-  const nameKey = normalizeName(name);
-  const isDuplicate = projects.some(
-    (other) =>
-      other.id !== id && other.clientId === clientId && normalizeName(other.name) === nameKey,
-  );
-  return isDuplicate ? 'This client has a project with this name. Choose a different one.' : null;
 }

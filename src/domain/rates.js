@@ -3,6 +3,8 @@ import { findById, indexById } from 'utils/collections';
 import { listAllActivities } from './activityLog';
 import { reviseRecord } from './changes';
 
+const RATE_INPUTS = ['clientId', 'projectId', 'rateOverride'];
+
 /**
  * Where a rate is set. `sourceId` is the project's or client's id, and otherwise null.
  * @typedef {{ source: 'override' | 'project' | 'client' | 'default', sourceId: ?string }} RateOrigin
@@ -34,11 +36,18 @@ export function resolveRateByIds(data, { clientId, projectId = null, rateOverrid
   });
 }
 
-/** Returns whether an edit changes what an activity's rate depends on. Other edits keep the rate. */
-export function hasRateInputChanged(original, edited) {
-  return ['clientId', 'projectId', 'rateOverride'].some(
-    (field) => original[field] !== edited[field],
-  );
+/**
+ * Returns `{ rate, source }` for an activity after an edit. It keeps its saved rate unless its
+ * client, project or override changed. `source` is 'saved' if that rate no longer applies anywhere.
+ * @param {import('./changes').AppData} data
+ * @param {?object} original The stored activity, if there is one.
+ * @param {{ clientId: ?string, projectId: ?string, rateOverride: ?number }} edited
+ */
+export function resolveEditedRate(data, original, edited) {
+  const current = resolveRateByIds(data, edited);
+  const isRateKept = original && RATE_INPUTS.every((field) => original[field] === edited[field]);
+  if (!isRateKept || original.rateApplied === current.rate) return current;
+  return { rate: original.rateApplied, source: 'saved' };
 }
 
 /** Returns whether a rate above 0 is set as the default or on any client or project. */

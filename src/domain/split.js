@@ -7,9 +7,9 @@ import { buildTiming, getDisplayOffset } from './timing';
 
 const UUID_LENGTH = 36;
 
-/** Returns whether the activity is long enough to give a second part of a whole minute. */
-export function isSplittable(activity) {
-  return activity.durationSec > 60;
+/** Returns whether an activity of this many seconds can give a second part of a whole minute. */
+export function isSplittable(durationSec) {
+  return durationSec > 60;
 }
 
 /** Returns the message for a `secondDurationSec` that leaves either part empty, or null. */

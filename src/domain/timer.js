@@ -8,7 +8,7 @@ import { reviseRecord } from './changes';
 import { resolveRateByIds } from './rates';
 import { applyTimingEdits, buildTiming } from './timing';
 
-export const LONG_TIMER_SEC = 12 * SECONDS_PER_HOUR;
+const LONG_TIMER_SEC = 12 * SECONDS_PER_HOUR;
 const SUGGESTION_HISTORY_LENGTH = 100;
 
 /** Returns the running activity of an ActivityLog, or undefined. */
@@ -26,9 +26,10 @@ export function getElapsedSec(timer, nowMs) {
   return Math.max(0, Math.floor((nowMs - Date.parse(timer.startedAt)) / 1000));
 }
 
-/** Returns whether `nowMs` is earlier than the timer's start. */
-export function isBeforeStart(timer, nowMs) {
-  return nowMs < Date.parse(timer.startedAt);
+/** Returns what is wrong with a timer at `nowMs`: 'clock_moved_back', 'running_long' or null. */
+export function getTimerProblem(timer, nowMs) {
+  if (nowMs < Date.parse(timer.startedAt)) return 'clock_moved_back';
+  return getElapsedSec(timer, nowMs) > LONG_TIMER_SEC ? 'running_long' : null;
 }
 
 /** Command: starts the timer for `{ clientId, projectId, category, note? }`. */
@@ -49,7 +50,7 @@ export function startTimer(data, fields, context) {
 export function updateTimer(data, { id, timingEdits, ...fields }, { now }) {
   const original = getActivity(data, id);
   const timing = timingEdits && { ...applyTimingEdits(original, timingEdits), endedAt: null };
-  const isStartInFuture = timing && isBeforeStart(timing, now.getTime());
+  const isStartInFuture = timing && timing.startedAt > now.toISOString();
   return putRevisedActivity(data, {
     original,
     activity: reviseRecord(original, { ...fields, ...timing }, now),

@@ -45,6 +45,12 @@ export function calculateFilteredTotals({ activityLog, settings }, filter) {
   return calculateTotals(flattenDays(filterDays(activityLog, filter)), settings.roundingMinutes);
 }
 
+/** Returns the actual seconds of ActivityDays, for where no value is needed. */
+export function sumDurations(days) {
+  const addDuration = (totalSec, activity) => totalSec + activity.durationSec;
+  return days.reduce((totalSec, day) => day.activities.reduce(addDuration, totalSec), 0);
+}
+
 /**
  * @param {Totals[]} totalsList Totals of disjoint sets of activities.
  * @returns {Totals}

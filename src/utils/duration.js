@@ -12,12 +12,21 @@ export function splitDuration(durationSec) {
   };
 }
 
+/** Rounds seconds to the nearest whole minute, and returns seconds. */
+export function roundToMinute(durationSec) {
+  return Math.round(durationSec / 60) * 60;
+}
+
+/** Formats seconds in full: "1 h 15 min 8 s". */
+export function formatExactDuration(durationSec) {
+  const { hours, minutes, seconds } = splitDuration(durationSec);
+  const parts = [hours && `${hours} h`, minutes && `${minutes} min`, seconds && `${seconds} s`];
+  return parts.filter(Boolean).join(' ') || '0 min';
+}
+
 /** Formats seconds to the nearest minute, as "1 h 15 min", or as "40 s" below one minute. */
 export function formatDuration(durationSec) {
-  if (durationSec > 0 && durationSec < 60) return `${durationSec} s`;
-  const { hours, minutes } = splitDuration(Math.round(durationSec / 60) * 60);
-  if (hours === 0) return `${minutes} min`;
-  return minutes === 0 ? `${hours} h` : `${hours} h ${minutes} min`;
+  return formatExactDuration(durationSec < 60 ? durationSec : roundToMinute(durationSec));
 }
 
 /** Formats seconds as a stopwatch does: "0:24:18". */

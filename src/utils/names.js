@@ -8,6 +8,12 @@ export function normalizeName(name) {
   return name.normalize('NFKC').trim().replace(/\s+/g, ' ').toLowerCase();
 }
 
+/** Returns whether a record other than `{ id, name }` in `records` has the same name. */
+export function hasDuplicateName(records, { id, name }) {
+  const nameKey = normalizeName(name);
+  return records.some((other) => other.id !== id && normalizeName(other.name) === nameKey);
+}
+
 /** Comparator for two names in the phone's alphabetical order. */
 export function compareNames(firstName, secondName) {
   return collator.compare(firstName, secondName);

@@ -16,6 +16,7 @@ import { createTaskQueue } from './taskQueue';
  * @property {import('domain/changes').AppData} data
  * @property {string[]} damagedKeys Keys found corrupt or lost, until the warning is acknowledged.
  * @property {boolean} hasDamagedText Whether readDamagedTexts has anything to return.
+ * @property {number} eraseCount How often deleteAllData has succeeded since launch.
  */
 
 /**
@@ -28,6 +29,7 @@ export function createDatabase(store) {
   // On iOS a key whose read failed reads as null afterwards, so failures outlive a retry.
   const unreadableKeys = new Set();
   let snapshot = { status: 'loading' };
+  let eraseCount = 0;
   let contents;
   let writer;
   let chunkDirectory;
@@ -39,7 +41,7 @@ export function createDatabase(store) {
 
   function publishData(data, damagedKeys) {
     const hasDamagedText = contents.hasQuarantine || contents.corruptTexts.size > 0;
-    publishSnapshot({ status: 'ready', data, damagedKeys, hasDamagedText });
+    publishSnapshot({ status: 'ready', data, damagedKeys, hasDamagedText, eraseCount });
   }
 
   async function loadData() {
@@ -102,6 +104,7 @@ export function createDatabase(store) {
   async function deleteAllData() {
     try {
       await eraseStore(store);
+      eraseCount += 1;
     } catch (cause) {
       throw new AppError('Store erase failed', {
         cause,

@@ -1,0 +1,112 @@
+import { useDeferredValue, useEffect, useState } from 'react';
+import { Keyboard, KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { Modal, Portal } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import Button from 'component/button/Button';
+import ButtonRow from 'component/button/ButtonRow';
+import Notice from 'component/card/Notice';
+import FormScrollView from 'component/layout/FormScrollView';
+import AppText from 'component/text/AppText';
+import { RADIUS, SPACING } from 'constants/tokens';
+import useColors from 'hooks/useColors';
+import useDiscardConfirmation from 'hooks/useDiscardConfirmation';
+import useLayout from 'hooks/useLayout';
+
+import useDialogStack from './useDialogStack';
+
+const MARGIN = SPACING.sm;
+const PADDING = 20;
+
+/**
+ * A dialog at the bottom of the screen, within a thumb's reach. It is open while mounted.
+ * @param {object} props
+ * @param {object} [props.action] Button props of the main action.
+ * @param {?string} [props.cancelLabel] null omits the button that calls `onDismiss`.
+ * @param {boolean} [props.hasUnsavedInput] Makes the backdrop and Android Back ask first.
+ * @param {import('react').ReactNode} [props.list] A list that scrolls itself, below `children`.
+ */
+export default function Dialog({
+  title,
+  message,
+  errorMessage,
+  action,
+  cancelLabel = 'Cancel',
+  hasUnsavedInput = false,
+  list,
+  onDismiss,
+  children,
+}) {
+  const colors = useColors();
+  const { top, bottom } = useSafeAreaInsets();
+  const { isTopmost } = useDialogStack();
+  const confirmDiscard = useDiscardConfirmation();
+  // Paper fades a modal in only if it was first rendered hidden.
+  const isVisible = useDeferredValue(true, false);
+  // On iOS Paper nests two views and only the outer one would flex, so the limit must be a number.
+  const [areaHeight, setAreaHeight] = useState(useLayout().height);
+  const maxHeight = areaHeight - top - bottom - 2 * MARGIN;
+  const Body = list ? View : FormScrollView;
+
+  useEffect(() => {
+    Keyboard.dismiss();
+  }, []);
+
+  async function requestDismissal() {
+    if (!hasUnsavedInput || (await confirmDiscard())) onDismiss();
+  }
+
+  return (
+    <Portal>
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={-bottom}
+        role="dialog"
+        aria-modal={isTopmost}
+        aria-hidden={!isTopmost}
+        aria-label={title}
+        style={StyleSheet.absoluteFill}
+      >
+        <View
+          style={styles.area}
+          onLayout={(event) => setAreaHeight(event.nativeEvent.layout.height)}
+        >
+          <Modal
+            visible={isVisible}
+            overlayAccessibilityLabel="Close dialog"
+            onDismiss={requestDismissal}
+            style={styles.modal}
+            contentContainerStyle={[styles.surface, { maxHeight, backgroundColor: colors.card }]}
+          >
+            <Body style={styles.body}>
+              <View style={styles.content}>
+                <AppText variant="title" role="heading" maxFontSizeMultiplier={1.5}>
+                  {title}
+                </AppText>
+                {Boolean(message) && <AppText color="secondary">{message}</AppText>}
+                {children}
+              </View>
+            </Body>
+            {list}
+            <View style={styles.actions}>
+              <Notice message={errorMessage} />
+              <ButtonRow>
+                {cancelLabel && <Button label={cancelLabel} variant="tonal" onPress={onDismiss} />}
+                {action && <Button {...action} />}
+              </ButtonRow>
+            </View>
+          </Modal>
+        </View>
+      </KeyboardAvoidingView>
+    </Portal>
+  );
+}
+
+const styles = StyleSheet.create({
+  area: { flex: 1 },
+  modal: { justifyContent: 'flex-end', padding: MARGIN },
+  surface: { borderRadius: RADIUS.header },
+  body: { flexGrow: 0 },
+  content: { gap: SPACING.md, padding: PADDING, paddingBottom: SPACING.sm },
+  actions: { gap: SPACING.sm, padding: PADDING, paddingTop: SPACING.md },
+});

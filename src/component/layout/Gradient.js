@@ -1,0 +1,28 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import { StyleSheet, View } from 'react-native';
+
+import useColors from 'hooks/useColors';
+
+/** The brand gradient with its two soft circles. */
+export default function Gradient({ style, children }) {
+  const { gradient, glows } = useColors();
+  return (
+    <LinearGradient
+      colors={gradient}
+      start={{ x: 0, y: 0 }}
+      end={{ x: 1, y: 1 }}
+      style={[styles.gradient, style]}
+    >
+      <View style={[styles.circle, styles.topRight, { backgroundColor: glows[0] }]} />
+      <View style={[styles.circle, styles.bottomLeft, { backgroundColor: glows[1] }]} />
+      {children}
+    </LinearGradient>
+  );
+}
+
+const styles = StyleSheet.create({
+  gradient: { overflow: 'hidden' },
+  circle: { position: 'absolute', width: 220, height: 220, borderRadius: 110 },
+  topRight: { top: -80, right: -50 },
+  bottomLeft: { bottom: -130, left: -90 },
+});
