@@ -1,0 +1,61 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+
+import LinkButton from 'component/button/LinkButton';
+import EffectiveRateCard from 'component/card/EffectiveRateCard';
+import TotalsCard from 'component/card/TotalsCard';
+import SegmentedControl from 'component/input/SegmentedControl';
+import AppText from 'component/text/AppText';
+import { ROUTES } from 'constants/routes';
+import { useToday } from 'context/TodayContext';
+import { calculateEffectiveRate } from 'domain/effectiveRate';
+import { calculateFilteredTotals } from 'domain/totals';
+import useData from 'hooks/useData';
+import { getMonthRange } from 'utils/calendar';
+
+const PERIOD_OPTIONS = [
+  { value: 'month', label: 'This month' },
+  { value: 'allTime', label: 'All time' },
+];
+
+/** A client's totals by class and effective rate. `allTimeFigures` is from buildClientFigures. */
+export default function ClientTotals({ clientId, allTimeFigures }) {
+  const navigation = useNavigation();
+  const data = useData();
+  const today = useToday();
+  const [period, setPeriod] = useState('month');
+  const { range, totals, effectiveRate } =
+    period === 'month' ? buildMonthFigures(data, clientId, today) : allTimeFigures;
+
+  const openSummary = () =>
+    navigation.navigate(ROUTES.export, { format: 'summary', clientId, range });
+
+  return (
+    <>
+      <SegmentedControl
+        label="Period"
+        options={PERIOD_OPTIONS}
+        value={period}
+        onChange={setPeriod}
+      />
+      <TotalsCard
+        totals={totals}
+        filter={period === 'month' ? { clientId, range } : { clientId }}
+        accessory={<LinkButton icon="share-outline" label="Client summary" onPress={openSummary} />}
+      >
+        {totals.all.count === 0 && (
+          <AppText variant="caption" color="secondary">
+            No work recorded this month
+          </AppText>
+        )}
+      </TotalsCard>
+      <EffectiveRateCard effectiveRate={effectiveRate} />
+    </>
+  );
+}
+
+function buildMonthFigures(data, clientId, today) {
+  const range = getMonthRange(today);
+  const totals = calculateFilteredTotals(data, { clientId, range });
+  return { range, totals, effectiveRate: calculateEffectiveRate([{ totals }]) };
+}
