@@ -6,6 +6,9 @@ const { PREVIEW_PORT } = require('./scripts/previewPort');
 const isCi = Boolean(process.env.CI);
 const baseURL = `http://localhost:${PREVIEW_PORT}`;
 
+// Datasets are built in Node and shown in the browser, so both need the same zone.
+process.env.TZ = 'America/New_York';
+
 module.exports = defineConfig({
   fullyParallel: true,
   forbidOnly: isCi,
@@ -19,7 +22,8 @@ module.exports = defineConfig({
     hasTouch: true,
     isMobile: true,
     locale: 'en-US',
-    timezoneId: 'America/New_York',
+    timezoneId: process.env.TZ,
+    actionTimeout: 20_000,
     screenshot: 'only-on-failure',
   },
   projects: [

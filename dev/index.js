@@ -6,6 +6,9 @@ import PhoneFrame from './PhoneFrame';
 import PreviewPanel from './PreviewPanel';
 import { openPreviewStore } from './previewData';
 import { createPreviewServices } from './services/previewServices';
+import { simulateFontScale } from './simulateFontScale';
+
+simulateFontScale();
 
 const servicesPromise = openPreviewStore().then(createPreviewServices);
 
