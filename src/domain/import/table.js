@@ -5,9 +5,9 @@ import { AppError } from 'utils/errors';
 
 import { countNamedFields } from './columns';
 
-// The variants with a space come first and win a tie, because papaparse recognizes a quoted cell
-// only directly after the delimiter.
-const DELIMITERS = [', ', '; ', ',', ';', '\t', '|'];
+const DELIMITERS = [',', ';', '\t', '|'];
+// papaparse recognizes a quoted cell only directly after the delimiter, so `a, "b"` needs these.
+const SPACED_DELIMITERS = [', ', '; '];
 const HEADER_SEARCH_ROW_COUNT = 50;
 const CHUNK_LENGTH = 64 * 1024;
 const MAX_COLUMN_COUNT = 500;
@@ -41,22 +41,11 @@ function findFirstRowIndex(rows) {
   return findBestIndex(rows, (cells) => Number(countFilledCells(cells) > widestCount / 2));
 }
 
-/** Splits off an empty last cell whose ", " delimiter lost its space at the end of the line. */
-function splitLastCell(cells, delimiter) {
-  if (delimiter.length === 1) return cells;
-  const lastCell = cells.at(-1).trimEnd();
-  return lastCell.endsWith(delimiter[0])
-    ? [...cells.slice(0, -1), lastCell.slice(0, -1), '']
-    : cells;
-}
-
 function parseLayout(sample, delimiter) {
   const options = { delimiter, preview: HEADER_SEARCH_ROW_COUNT };
   // Splitting at LF reads CRLF and mixed line endings too, since cells are trimmed.
   const newline = Papa.parse(sample, options).meta.linebreak === '\r' ? '\r' : '\n';
-  const rows = Papa.parse(sample, { ...options, newline }).data.map((cells) =>
-    splitLastCell(cells, delimiter),
-  );
+  const rows = Papa.parse(sample, { ...options, newline }).data;
   const firstRowIndex = findFirstRowIndex(rows);
   const firstRow = rows[firstRowIndex];
   const alignedRowCount = rows.filter((cells) => cells.length === firstRow.length).length;
@@ -66,7 +55,11 @@ function parseLayout(sample, delimiter) {
 // papaparse's own delimiter guess is misled by title rows and decimal commas.
 function detectLayout(text) {
   const sample = text.slice(0, CHUNK_LENGTH);
-  const [layout] = DELIMITERS.map((delimiter) => parseLayout(sample, delimiter))
+  const spacedDelimiters = SPACED_DELIMITERS.filter((delimiter) =>
+    sample.includes(`${delimiter}"`),
+  );
+  const [layout] = [...spacedDelimiters, ...DELIMITERS]
+    .map((delimiter) => parseLayout(sample, delimiter))
     .filter(({ firstRow }) => countFilledCells(firstRow) > 1)
     .sort(
       (first, second) =>
@@ -95,7 +88,7 @@ function parseInChunks(text, { delimiter, newline }, visitRow, onProgress) {
         userMessage: `Row ${rowNumber} has a quotation mark out of place, so the rows after it can’t be read. Correct it or export the file again.`,
       });
     }
-    data.forEach((cells, index) => visitRow(splitLastCell(cells, delimiter), rowCount + index + 1));
+    data.forEach((cells, index) => visitRow(cells, rowCount + index + 1));
     rowCount += data.length;
     onProgress?.(meta.cursor / text.length);
   }
