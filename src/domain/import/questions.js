@@ -1,6 +1,9 @@
+import * as v from 'valibot';
+
 import { WORK_CLASS } from 'constants/workClasses';
 import { groupByKey } from 'utils/collections';
 
+import { clientSchema, validateRecord } from '../schemas';
 import { isSameCurrency } from './cells/rate';
 
 const MAX_CLASS_QUESTION_COUNT = 6;
@@ -56,6 +59,11 @@ export function listForeignCurrencies(entries, appCurrency) {
       rowCount: group.length,
       hasRates: group.some((entry) => entry.rate !== null),
     }));
+}
+
+/** Returns a typed client name as it would be stored, or throws a ValidationError for `name`. */
+export function validateClientName(name) {
+  return validateRecord(v.pick(clientSchema, ['name']), { name }).name;
 }
 
 /** Tells whether the questions that decide which rows are read, and how, all have answers. */

@@ -1,0 +1,67 @@
+import { useState } from 'react';
+
+import Button from 'component/button/Button';
+import Avatar from 'component/icon/Avatar';
+import TextField from 'component/input/TextField';
+import { useFormatter } from 'context/FormatterContext';
+import { listActiveClients } from 'domain/clients';
+import { validateClientName } from 'domain/import/questions';
+import useData from 'hooks/useData';
+import useDiscardConfirmation from 'hooks/useDiscardConfirmation';
+import useForm from 'hooks/useForm';
+
+import QuestionOptions from './QuestionOptions';
+import StepScreen from './StepScreen';
+
+/** Asks for the client of the rows that name none: a known one, or a new one by name. */
+export default function ClientStep({ file, plan, clientName, onSubmit, onBack }) {
+  const { clients } = useData();
+  const { formatCount } = useFormatter();
+  const confirmDiscard = useDiscardConfirmation();
+  const [selectionCount, setSelectionCount] = useState(0);
+  const form = useForm({ selectedName: clientName, name: '' }, async ({ selectedName, name }) =>
+    onSubmit(selectedName ?? validateClientName(name)),
+  );
+
+  const rowCountText = formatCount(plan.questions.clientlessRowCount, 'row has', 'rows have');
+  const options = listActiveClients([...clients, ...plan.newClients]).map(({ name }) => ({
+    value: name,
+    label: name,
+    leading: <Avatar name={name} />,
+  }));
+
+  function selectClient(selectedName) {
+    form.updateValues({ selectedName, name: '' });
+    setSelectionCount(selectionCount + 1);
+  }
+
+  async function leaveStep() {
+    if (form.values.name === '' || (await confirmDiscard())) onBack();
+  }
+
+  return (
+    <StepScreen
+      title="Import"
+      file={file}
+      footer={<Button label="Continue" onPress={form.submitForm} />}
+      onBack={leaveStep}
+    >
+      <QuestionOptions
+        label="Client"
+        title="Who was this work for?"
+        message={`${rowCountText} no client. You can move entries to another client later.`}
+        options={options}
+        value={form.values.selectedName}
+        onChange={selectClient}
+      />
+      <TextField
+        key={selectionCount}
+        label="New client’s name"
+        autoCapitalize="words"
+        error={form.fieldErrors.name}
+        onChange={(name) => form.updateValues({ selectedName: undefined, name })}
+        onSubmitEditing={form.submitForm}
+      />
+    </StepScreen>
+  );
+}

@@ -1,0 +1,25 @@
+import { useState } from 'react';
+
+import Button from 'component/button/Button';
+
+import QuestionOptions from './QuestionOptions';
+import StepScreen from './StepScreen';
+
+/** Asks one Question that has no default answer. */
+export default function QuestionStep({ file, question, onAnswer, onBack }) {
+  const [value, setValue] = useState(undefined);
+
+  const footer = (
+    <Button
+      label="Continue"
+      isDisabled={value === undefined}
+      onPress={() => onAnswer(question.buildAnswers(value))}
+    />
+  );
+
+  return (
+    <StepScreen title="Import" file={file} footer={footer} onBack={onBack}>
+      <QuestionOptions {...question} value={value} onChange={setValue} />
+    </StepScreen>
+  );
+}

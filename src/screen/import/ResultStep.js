@@ -1,0 +1,113 @@
+import { useNavigation } from '@react-navigation/native';
+import { useMemo, useState } from 'react';
+
+import Button from 'component/button/Button';
+import Notice from 'component/card/Notice';
+import IconTile from 'component/icon/IconTile';
+import EmptyState from 'component/layout/EmptyState';
+import Progress from 'component/layout/Progress';
+import Row from 'component/row/Row';
+import RowGroup from 'component/row/RowGroup';
+import { ROUTES } from 'constants/routes';
+import { useFeedback } from 'context/FeedbackContext';
+import { useFormatter } from 'context/FormatterContext';
+import { undoImport } from 'domain/import/commands';
+import { summarizeEntries } from 'domain/import/plan';
+import useAnnouncement from 'hooks/useAnnouncement';
+import useAsyncAction from 'hooks/useAsyncAction';
+import useCommand from 'hooks/useCommand';
+import useData from 'hooks/useData';
+import { joinDetails } from 'utils/text';
+
+import StepScreen from './StepScreen';
+import useProgress from './useProgress';
+
+const UNDO_CONFIRMATION = {
+  title: 'Undo the import?',
+  message: 'The imported entries will be deleted, with any changes you have made to them.',
+  confirmLabel: 'Delete entries',
+  isDestructive: true,
+};
+
+/** Reports the stored Change of an import, and offers to classify its entries or undo it. */
+export default function ResultStep({ file, change, onUndone }) {
+  const navigation = useNavigation();
+  const { activityLog } = useData();
+  const { askConfirmation, showMessage } = useFeedback();
+  const { formatEntryCount, formatHours, formatRange } = useFormatter();
+  const runCommand = useCommand();
+  const [importedLog] = useState(activityLog);
+  const [undoProgress, setUndoProgress] = useProgress();
+
+  const activities = change.activities.put;
+  const { range, durationSec, unclassifiedCount } = useMemo(
+    () => ({
+      ...summarizeEntries(activities),
+      unclassifiedCount: activities.filter(({ workClass }) => workClass === null).length,
+    }),
+    [activities],
+  );
+  const title = `Imported ${formatEntryCount(activities.length)}`;
+  useAnnouncement(title);
+
+  const [revertImport, { isRunning, errorMessage }] = useAsyncAction(async () => {
+    setUndoProgress(null);
+    if (activityLog !== importedLog && !(await askConfirmation(UNDO_CONFIRMATION))) return;
+    await runCommand(undoImport, change, setUndoProgress);
+    showMessage('Import undone');
+    onUndone();
+  });
+
+  function renderFooter() {
+    if (isRunning && undoProgress !== null)
+      return <Progress label="Undoing the import" fraction={undoProgress} />;
+    if (unclassifiedCount === 0) return <Button label="Done" onPress={navigation.popToTop} />;
+    return (
+      <Button
+        label={`Classify ${formatEntryCount(unclassifiedCount)}`}
+        onPress={() => navigation.navigate(ROUTES.classify)}
+      />
+    );
+  }
+
+  return (
+    <StepScreen title="Import" file={file} footer={renderFooter()}>
+      <EmptyState
+        icon="checkmark-circle"
+        tone="success"
+        title={title}
+        message={joinDetails(
+          formatHours(durationSec),
+          range && formatRange(range, { shouldShowYear: true }),
+        )}
+      >
+        <Notice message={errorMessage} />
+        <Button
+          label="Undo import"
+          icon="arrow-undo"
+          variant="tonal"
+          isBusy={isRunning}
+          onPress={revertImport}
+        />
+      </EmptyState>
+      <RowGroup>
+        {unclassifiedCount > 1 && (
+          <Row
+            leading={<IconTile icon="layers" tone="awaiting" />}
+            title="Classify many at once"
+            subtitle="Filter the Work list, then select entries"
+            onPress={() =>
+              navigation.navigate(ROUTES.activityList, { filter: { range, workClasses: [null] } })
+            }
+          />
+        )}
+        <Row
+          leading={<IconTile icon="stats-chart" />}
+          title="See the report"
+          subtitle="Totals for the imported period"
+          onPress={() => navigation.navigate(ROUTES.reports, { range })}
+        />
+      </RowGroup>
+    </StepScreen>
+  );
+}

@@ -1,0 +1,21 @@
+/** What a column can hold, as the options of an OptionDialog. */
+export const FIELD_OPTIONS = [
+  { value: null, label: 'Not used' },
+  { value: 'date', label: 'Date', description: 'The day the work started' },
+  { value: 'duration', label: 'Duration', description: 'Such as 1:30, 1.5 or 90 min' },
+  { value: 'startTime', label: 'Start time' },
+  { value: 'endTime', label: 'End time', description: 'Used when a row has no duration' },
+  { value: 'endDate', label: 'End date' },
+  { value: 'client', label: 'Client' },
+  { value: 'project', label: 'Project' },
+  { value: 'note', label: 'Note' },
+  { value: 'rate', label: 'Hourly rate' },
+  { value: 'currency', label: 'Currency' },
+  { value: 'billable', label: 'Billable', description: 'Yes or no' },
+  { value: 'workClass', label: 'Class', description: 'Such as Unpaid or Goodwill' },
+  { value: 'category', label: 'Category', description: 'Such as Call or Revision' },
+  { value: 'task', label: 'Task', description: 'Sets the category if it names one' },
+  { value: 'tags', label: 'Tags', description: 'Set the category if they name one' },
+  { value: 'person', label: 'Person', description: 'Who did the work' },
+  { value: 'lastName', label: 'Last name' },
+];
