@@ -26,19 +26,16 @@ const isFilled = (cell) => cell.trim() !== '';
 const countFilledCells = (cells) => cells.filter(isFilled).length;
 const countNumericCells = (cells) => cells.filter((cell) => /^\s*\d/.test(cell)).length;
 
-/** Returns the index of the first of the items with the highest score. */
-function findBestIndex(items, getScore) {
-  const scores = items.map(getScore);
-  return scores.indexOf(Math.max(...scores));
-}
+// Numbers count against a row, so that "From, 2026-03-01, To, 2026-03-31" is not the header.
+const scoreHeader = (cells) => countNamedFields(cells) - countNumericCells(cells);
 
 /** Returns the index of the table's first row, below any title rows. */
 function findFirstRowIndex(rows) {
-  const index = findBestIndex(rows, countNamedFields);
-  const isHeader = countNamedFields(rows[index]) > Math.max(1, countNumericCells(rows[index]));
-  if (isHeader) return index;
+  const scores = rows.map(scoreHeader);
+  const bestScore = Math.max(...scores);
+  if (bestScore > 1) return scores.indexOf(bestScore);
   const widestCount = Math.max(...rows.map(countFilledCells));
-  return findBestIndex(rows, (cells) => Number(countFilledCells(cells) > widestCount / 2));
+  return rows.findIndex((cells) => countFilledCells(cells) > widestCount / 2);
 }
 
 function parseLayout(sample, delimiter) {
@@ -47,7 +44,7 @@ function parseLayout(sample, delimiter) {
   const newline = Papa.parse(sample, options).meta.linebreak === '\r' ? '\r' : '\n';
   const rows = Papa.parse(sample, { ...options, newline }).data;
   const firstRowIndex = findFirstRowIndex(rows);
-  const firstRow = rows[firstRowIndex];
+  const firstRow = rows[firstRowIndex] ?? [];
   const alignedRowCount = rows.filter((cells) => cells.length === firstRow.length).length;
   return { delimiter, newline, firstRow, firstRowIndex, alignedRowCount };
 }
@@ -125,7 +122,7 @@ export async function parseTable(text, onProgress) {
   }
   const layout = detectLayout(text);
   const { firstRow, firstRowIndex } = layout;
-  const hasHeader = countNamedFields(firstRow) >= countNumericCells(firstRow);
+  const hasHeader = scoreHeader(firstRow) >= 0;
   const firstDataRowNumber = firstRowIndex + (hasHeader ? 2 : 1);
   const rows = [];
   let minCellCount = MAX_COLUMN_COUNT;
