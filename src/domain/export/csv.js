@@ -1,0 +1,79 @@
+import Papa from 'papaparse';
+
+import { filterDays } from 'domain/activityFilter';
+import { flattenDays } from 'domain/activityLog';
+import { getClientName } from 'domain/clients';
+import { getWallClocks } from 'domain/timing';
+import { calculateValueCents, roundUpDuration } from 'domain/valuation';
+import { yieldToEventLoop } from 'utils/batches';
+import { indexById } from 'utils/collections';
+
+export const CSV_COLUMNS = [
+  'date',
+  'start',
+  'end',
+  'minutes',
+  'client',
+  'project',
+  'category',
+  'class',
+  'rate',
+  'value',
+  'note',
+];
+
+const ROWS_PER_BATCH = 1000;
+const NEWLINE = '\r\n';
+// papaparse's own pattern does not match a cell that has several lines.
+const FORMULA_START = /^[=+\-@\t\r\n]/;
+
+/**
+ * Builds a CSV file of the matching activities, oldest first. It yields between batches of rows.
+ * @param {import('domain/changes').AppData} data
+ * @param {import('domain/activityFilter').ActivityFilter} filter
+ * @param {{ hasDecimalComma?: boolean }} [options] With a decimal comma, semicolons separate cells.
+ * @returns {Promise<string>} The text, starting with a byte order mark.
+ */
+export async function buildCsv(data, filter, { hasDecimalComma = false } = {}) {
+  const activities = flattenDays(filterDays(data.activityLog, filter));
+  const buildRow = createRowBuilder(data, hasDecimalComma);
+  const serializeRows = (rows) =>
+    Papa.unparse(rows, {
+      delimiter: hasDecimalComma ? ';' : ',',
+      newline: NEWLINE,
+      quotes: true,
+      escapeFormulae: FORMULA_START,
+    });
+
+  const chunks = [serializeRows([CSV_COLUMNS])];
+  for (let startIndex = 0; startIndex < activities.length; startIndex += ROWS_PER_BATCH) {
+    if (startIndex > 0) await yieldToEventLoop();
+    const batch = activities.slice(startIndex, startIndex + ROWS_PER_BATCH);
+    chunks.push(serializeRows(batch.map(buildRow)));
+  }
+  return Papa.BYTE_ORDER_MARK + chunks.join(NEWLINE) + NEWLINE;
+}
+
+function createRowBuilder({ clients, projects, settings: { roundingMinutes } }, hasDecimalComma) {
+  const clientsById = indexById(clients);
+  const projectsById = indexById(projects);
+  const localizeDecimal = (text) => (hasDecimalComma ? text.replace('.', ',') : text);
+
+  return (activity) => {
+    const { start, end } = getWallClocks(activity);
+    const valuedSec = roundUpDuration(activity.durationSec, roundingMinutes);
+    return [
+      activity.localDate,
+      start.time,
+      end.time,
+      localizeDecimal(String(Math.round((valuedSec * 100) / 60) / 100)),
+      getClientName(clientsById.get(activity.clientId)),
+      projectsById.get(activity.projectId)?.name ?? '',
+      activity.category,
+      activity.workClass ?? '',
+      localizeDecimal(activity.rateApplied.toFixed(2)),
+      localizeDecimal((calculateValueCents(activity, roundingMinutes) / 100).toFixed(2)),
+      activity.note,
+    ];
+  };
+}
