@@ -1,0 +1,72 @@
+import { indexById } from 'utils/collections';
+
+import { filterDays } from '../activityFilter';
+import { flattenDays } from '../activityLog';
+import { calculateEffectiveRate } from '../effectiveRate';
+import { listMonthRows, listWeekRows } from './calendarRows';
+import { listCategoryRows, listClientRows, listProjectRows, listRepeatedRows } from './groupRows';
+import { mergeRowTotals } from './rows';
+
+/**
+ * @typedef {import('./rows').ReportRow} ReportRow
+ *
+ * Each list in `groups`, and `weeks`, adds up to `totals`.
+ * @typedef {object} Report
+ * @property {import('../activityFilter').ActivityFilter} filter Matches the report's activities.
+ * @property {import('../totals').Totals} totals
+ * @property {?{ rate: number, hasFixedFee: boolean }} effectiveRate
+ * @property {Record<'client' | 'project' | 'month' | 'category', ReportRow[]>} groups Rows that
+ *   have activities. Months are newest first; the others have the highest unpaid value first.
+ * @property {ReportRow[]} weeks Oldest first, cut to the range. Empty weeks are included and future
+ *   weeks are not.
+ * @property {ReportRow[]} repeated The unpaid activities of each client and category that has at
+ *   least MIN_REPEAT_COUNT of them, highest value first.
+ */
+
+/**
+ * @param {import('../changes').AppData} data
+ * @param {{ range: import('utils/calendar').DateRange, clientId?: string, today: string }} options
+ * @returns {Report}
+ */
+export function buildReport(data, { range, clientId, today }) {
+  const { activityLog, settings } = data;
+  const filter = { range, clientId };
+  const days = filterDays(activityLog, filter);
+  const activities = flattenDays(days);
+  const projectRows = listProjectRows(activities, filter, settings);
+  const clientRows = listClientRows(projectRows, filter);
+
+  return {
+    filter,
+    totals: mergeRowTotals(clientRows),
+    effectiveRate: calculatePeriodRate(data, filter, projectRows),
+    groups: {
+      client: clientRows,
+      project: projectRows,
+      month: listMonthRows(days, filter, settings),
+      category: listCategoryRows(activities, filter, settings),
+    },
+    weeks: listWeekRows(days, filter, settings, today),
+    repeated: listRepeatedRows(activities, filter, settings),
+  };
+}
+
+// A fixed fee pays for a project's whole life, so it cannot be set against part of the hours.
+function calculatePeriodRate({ activityLog, projects }, filter, projectRows) {
+  if (hasWorkOutsideRange(activityLog, filter)) return calculateEffectiveRate(projectRows);
+  const projectsById = indexById(projects);
+  return calculateEffectiveRate(
+    projectRows.map((row) => ({
+      totals: row.totals,
+      fixedFee: projectsById.get(row.filter.projectId)?.fixedFee,
+    })),
+  );
+}
+
+function hasWorkOutsideRange(activityLog, { range, clientId }) {
+  const isMatch = (activity) => clientId === undefined || activity.clientId === clientId;
+  return activityLog.days.some(
+    ({ date, activities }) =>
+      (date < range.startDate || date > range.endDate) && activities.some(isMatch),
+  );
+}
