@@ -19,28 +19,29 @@ const NOTICE_BY_OUTCOME = {
 
 /**
  * Share and Save buttons, under the result of the last attempt. `onExport(destination)` resolves
- * to the outcome. A new `key` clears the result.
+ * to the outcome. That is hidden once `contentKey` changes, because it was for another file.
  */
-export default function ExportButtons({ isDisabled = false, onExport }) {
-  const [destination, setDestination] = useState(null);
+export default function ExportButtons({ contentKey, isDisabled = false, onExport }) {
+  const [attempt, setAttempt] = useState({});
   const [outcome, setOutcome] = useState(null);
-  const [exportFile, { isRunning, errorMessage }] = useAsyncAction(async (nextDestination) => {
-    setDestination(nextDestination);
+  const [exportFile, { isRunning, errorMessage }] = useAsyncAction(async (destination) => {
+    setAttempt({ destination, contentKey });
     setOutcome(null);
     // Lets the spinner appear before a large file is built.
     await yieldToEventLoop();
-    setOutcome(await onExport(nextDestination));
+    setOutcome(await onExport(destination));
   });
 
-  const getButtonProps = (buttonDestination) => ({
-    isBusy: isRunning && destination === buttonDestination,
-    isDisabled: isDisabled || (isRunning && destination !== buttonDestination),
-    onPress: () => exportFile(buttonDestination),
+  const isCurrentFile = attempt.contentKey === contentKey;
+  const getButtonProps = (destination) => ({
+    isBusy: isRunning && attempt.destination === destination,
+    isDisabled: isDisabled || (isRunning && attempt.destination !== destination),
+    onPress: () => exportFile(destination),
   });
 
   return (
     <>
-      <Notice message={errorMessage} {...NOTICE_BY_OUTCOME[outcome]} />
+      <Notice message={errorMessage} {...(isCurrentFile && NOTICE_BY_OUTCOME[outcome])} />
       <ButtonRow>
         <Button label="Save to folder" variant="tonal" {...getButtonProps('directory')} />
         <Button label="Share" icon="share-outline" {...getButtonProps('share')} />

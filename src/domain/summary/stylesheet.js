@@ -1,0 +1,94 @@
+import { LIGHT_COLORS } from 'constants/colors';
+
+const { text, secondary, divider, background, primary, chart } = LIGHT_COLORS;
+
+// Fits "12 h 45 min".
+const MIN_FIGURE_LENGTH = 11;
+
+const ACCENT_RULES = Object.entries({ ...chart, agreed: primary })
+  .map(([className, color]) => `.${className} { --accent: ${color}; }`)
+  .join('\n');
+
+/**
+ * Android takes its margins from the `@page` rule. WebKit either ignores the rule or uses it in
+ * place of the native margins, so giving both the same size never doubles them.
+ * @param {import('./pageSetup').PageSetup} pageSetup
+ * @param {number} maxFigureLength In characters. Every table gets the same column widths from it.
+ * @returns {string} The CSS of a printed summary.
+ */
+export function buildStylesheet({ widthPt, heightPt, marginPt }, maxFigureLength) {
+  return `
+@page {
+  size: ${widthPt}pt ${heightPt}pt;
+  margin: ${marginPt}pt;
+  @bottom-right {
+    content: "Page " counter(page) " of " counter(pages);
+    font-size: 7.5pt;
+    color: ${secondary};
+  }
+}
+@media screen { body { max-width: ${widthPt}pt; margin: auto; padding: ${marginPt}pt; } }
+${ACCENT_RULES}
+* { box-sizing: border-box; margin: 0; padding: 0; }
+html {
+  font: 9pt/1.4 -apple-system, Roboto, "Helvetica Neue", Arial, sans-serif;
+  color: ${text};
+  overflow-wrap: anywhere;
+  -webkit-text-size-adjust: none;
+  -webkit-print-color-adjust: exact;
+  print-color-adjust: exact;
+}
+.spread { display: flex; align-items: baseline; justify-content: space-between; gap: 18pt; }
+.block, tr, footer { break-inside: avoid; }
+
+h1 { font-size: 25pt; line-height: 1.2; letter-spacing: -0.6pt; }
+.period { font-size: 10.5pt; color: ${secondary}; }
+.client { margin-top: 3pt; font-size: 13pt; line-height: 1.3; font-weight: 600; color: ${primary}; }
+.project { margin-top: 1pt; font-size: 10.5pt; color: ${secondary}; }
+
+.bar { display: flex; gap: 2pt; margin-top: 18pt; }
+.bar div { min-width: 6pt; height: 6pt; border-radius: 3pt; background: var(--accent); }
+dl { display: flex; flex-wrap: wrap; gap: 10pt 8pt; margin-top: 11pt; }
+dl div { flex: 1; position: relative; padding-left: 10pt; }
+dt { min-height: 2.6em; max-width: 72pt; font-size: 8pt; line-height: 1.3; color: ${secondary}; }
+dt::before, h2::before {
+  content: "";
+  width: 6pt;
+  height: 6pt;
+  border-radius: 3pt;
+  background: var(--accent);
+}
+dt::before { position: absolute; top: 2pt; left: 0; }
+dd { white-space: nowrap; color: ${secondary}; }
+dd.time { margin-top: 2pt; font-size: 12.5pt; font-weight: 700; letter-spacing: -0.2pt; color: ${text}; }
+
+section { margin-top: 20pt; }
+h2 { display: flex; align-items: center; gap: 4pt; margin-bottom: 6pt; font-size: 11.5pt; }
+.block + .block { margin-top: 8pt; }
+.scope { padding: 0 10pt; }
+h3 { font-size: inherit; }
+.terms { flex: none; color: ${secondary}; }
+.note { white-space: pre-line; color: ${secondary}; }
+
+table { width: 100%; table-layout: fixed; border-spacing: 0; }
+col.date { width: 84pt; }
+col.figure { width: calc(${Math.max(maxFigureLength, MIN_FIGURE_LENGTH)}ch + 16pt); }
+th, td { padding: 3.5pt 0 3.5pt 10pt; text-align: left; vertical-align: baseline; }
+th { background: ${background}; font-size: 8pt; font-weight: 600; color: ${secondary}; }
+th:first-child { border-radius: 4pt 0 0 4pt; }
+th:last-child { border-radius: 0 4pt 4pt 0; }
+tr + tr td { border-top: 0.5pt solid ${divider}; }
+th.figure, td.figure {
+  padding-left: 0;
+  padding-right: 10pt;
+  text-align: right;
+  white-space: nowrap;
+  font-variant-numeric: tabular-nums;
+}
+td.date, bdi { color: ${secondary}; }
+bdi { margin-left: 3pt; font-weight: 400; }
+.total td { border-top: 0.75pt solid ${text}; font-weight: 700; }
+
+footer { margin-top: 18pt; padding: 0 10pt; font-size: 8pt; color: ${secondary}; break-before: avoid; }
+`;
+}

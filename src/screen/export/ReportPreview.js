@@ -1,0 +1,28 @@
+import { useMemo } from 'react';
+
+import Card from 'component/card/Card';
+import AppText from 'component/text/AppText';
+import { useFormatter } from 'context/FormatterContext';
+import { useToday } from 'context/TodayContext';
+import { renderReportText } from 'domain/export/reportText';
+import { buildReport } from 'domain/report/buildReport';
+import useData from 'hooks/useData';
+
+/** The text summary exactly as it is exported. It can be selected and copied. */
+export default function ReportPreview({ options: { range, clientId } }) {
+  const data = useData();
+  const today = useToday();
+  const formatter = useFormatter();
+  const text = useMemo(
+    () => renderReportText(buildReport(data, { range, clientId, today }), data, formatter),
+    [data, range, clientId, today, formatter],
+  );
+
+  return (
+    <Card>
+      <AppText variant="caption" selectable>
+        {text}
+      </AppText>
+    </Card>
+  );
+}
