@@ -12,7 +12,9 @@ import ClientDetailScreen from 'screen/client/ClientDetailScreen';
 import ClientEditScreen from 'screen/client/ClientEditScreen';
 import ClientsScreen from 'screen/client/ClientsScreen';
 import ProjectEditScreen from 'screen/client/ProjectEditScreen';
+import ExportScreen from 'screen/export/ExportScreen';
 import HomeScreen from 'screen/home/HomeScreen';
+import ImportScreen from 'screen/import/ImportScreen';
 import SettingsScreen from 'screen/settings/SettingsScreen';
 import TimerScreen from 'screen/timer/TimerScreen';
 
@@ -43,7 +45,9 @@ export default function AppNavigator() {
         <Stack.Screen name={ROUTES.clientDetail} component={ClientDetailScreen} />
         <Stack.Screen name={ROUTES.clientEdit} component={ClientEditScreen} />
         <Stack.Screen name={ROUTES.projectEdit} component={ProjectEditScreen} />
+        <Stack.Screen name={ROUTES.export} component={ExportScreen} />
         <Stack.Screen name={ROUTES.settings} component={SettingsScreen} />
+        <Stack.Screen name={ROUTES.import} component={ImportScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

@@ -96,6 +96,8 @@ function createDateFormatter({ languageTag, uses24HourClock }, today) {
     formatRange,
     /** "Jan 2027" */
     formatShortMonth: createFormat({ year: 'numeric', month: 'short' }),
+    /** "Jan 20" in any year */
+    formatMonthDay: createFormat({ month: 'short', day: 'numeric' }),
     /** "Wed" */
     formatWeekday: createFormat({ weekday: 'short' }),
     /** "Today", "Yesterday" or "Jan 20" */

@@ -1,3 +1,4 @@
+import { ScrollView, StyleSheet } from 'react-native';
 import { useTheme } from 'react-native-paper';
 
 import { useFormatter } from 'context/FormatterContext';
@@ -30,12 +31,15 @@ export default function DateTimeDialog({ title, onSelect, onDismiss, ...pickerPr
         <Dialog
           title={title}
           action={{ label: 'Done', onPress: confirmSelection }}
+          list={<ScrollView style={styles.picker}>{picker}</ScrollView>}
           onDismiss={onDismiss}
-        >
-          {picker}
-        </Dialog>
+        />
       )}
       {...pickerProps}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  picker: { flexGrow: 0 },
+});

@@ -28,7 +28,7 @@ export default function Footer({ children }) {
       style={[
         styles.footer,
         {
-          paddingBottom: bottom + SPACING.md,
+          paddingBottom: Math.max(bottom, SPACING.md),
           backgroundColor: colors.card,
           borderTopColor: colors.divider,
         },

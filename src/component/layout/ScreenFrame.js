@@ -1,6 +1,7 @@
 import { KeyboardAvoidingView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { SPACING } from 'constants/tokens';
 import useColors from 'hooks/useColors';
 
 import Footer from './Footer';
@@ -13,7 +14,7 @@ export default function ScreenFrame({ footer, children }) {
     <KeyboardAvoidingView
       behavior="padding"
       // The keyboard covers the home indicator, for which the content already leaves room.
-      keyboardVerticalOffset={-bottom}
+      keyboardVerticalOffset={Math.min(0, SPACING.md - bottom)}
       style={[styles.frame, { backgroundColor: colors.background }]}
     >
       {children}

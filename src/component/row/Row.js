@@ -12,13 +12,14 @@ const MIN_TITLE_WIDTH = 92;
 /**
  * A list row. `value` (text) or `trailing` (an element) sits beside the title and drops below it
  * rather than being cut off. `accessory` ends the row; a pressable row without `trailing` defaults
- * to a chevron.
+ * to a chevron. `excerpt` is a third line, cut to fit.
  */
 export default function Row({
   leading,
   title,
   titleTone,
   subtitle,
+  excerpt,
   maxLines,
   value,
   trailing,
@@ -47,6 +48,11 @@ export default function Row({
           {Boolean(subtitle) && (
             <AppText variant="caption" color="secondary" numberOfLines={maxLines}>
               {subtitle}
+            </AppText>
+          )}
+          {Boolean(excerpt) && (
+            <AppText variant="caption" color="secondary" numberOfLines={1}>
+              {excerpt}
             </AppText>
           )}
         </View>

@@ -6,8 +6,11 @@ import { formatDuration } from 'utils/duration';
 /** Sets a duration in one tap. `value` and `onChange` carry seconds. */
 export default function DurationChips({ presetMinutes, value, onChange }) {
   const { textWidth } = useLayout();
+  if (presetMinutes.length === 0) return null;
+  const columnCount = Math.min(presetMinutes.length, textWidth >= 310 ? 5 : 3);
+
   return (
-    <Grid columnCount={textWidth >= 310 ? 5 : 3} role="radiogroup" aria-label="Common durations">
+    <Grid columnCount={columnCount} role="radiogroup" aria-label="Common durations">
       {presetMinutes.map((minutes) => (
         <OptionTile
           key={minutes}

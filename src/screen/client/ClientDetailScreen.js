@@ -32,7 +32,7 @@ export default function ClientDetailScreen({ navigation, route }) {
   const editClient = () => navigation.navigate(ROUTES.clientEdit, { clientId });
   const addWork = () => navigation.navigate(ROUTES.activityEdit, { clientId });
   const addWorkButton = !client.archived && (
-    <Button label="Add work" icon="add" variant="tonal" onPress={addWork} />
+    <Button label="Add work" icon="add" onPress={addWork} />
   );
 
   return (

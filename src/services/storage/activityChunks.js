@@ -29,6 +29,11 @@ export function createChunkDirectory(values) {
     });
   }
 
+  /** Forgets deleted activities, so that one which is stored again goes where there is room. */
+  function unregisterIds(ids) {
+    ids.forEach((id) => keyById.delete(id));
+  }
+
   /**
    * @param {import('domain/changes').RecordChange} recordChange
    * @returns {{ writes: { key: string, value: object[] }[], replaced: object[] }} The chunks to
@@ -61,5 +66,5 @@ export function createChunkDirectory(values) {
   }
 
   registerChunks(listChunkKeys(values));
-  return { planWrites, registerChunks };
+  return { planWrites, registerChunks, unregisterIds };
 }

@@ -77,6 +77,7 @@ export function createDatabase(store) {
     const { nextData, writes } = planChange(snapshot.data, change, chunkDirectory);
     if (writes.length > 0) {
       await writeValues(writes, onProgress);
+      chunkDirectory.unregisterIds(change.activities?.remove ?? []);
       publishData(nextData, snapshot.damagedKeys);
     }
     return change;

@@ -1,10 +1,10 @@
 import { AppError } from 'utils/errors';
+import { isWithinByteLimit } from 'utils/utf8';
 
 import { getQuarantineKey } from './storageKeys';
 
 // Android stores a larger value without complaint and can then never read it.
 const MAX_VALUE_BYTES = 1_900_000;
-const MAX_UTF8_BYTES_PER_CODE_UNIT = 3;
 
 /**
  * Writes several keys as one unit: all of them, or after a failure none.
@@ -61,8 +61,7 @@ export function createStoreWriter(store, contents) {
 
 function serializeValue(key, value) {
   const text = JSON.stringify(value);
-  const isCertainlySmall = text.length * MAX_UTF8_BYTES_PER_CODE_UNIT <= MAX_VALUE_BYTES;
-  if (isCertainlySmall || new TextEncoder().encode(text).length <= MAX_VALUE_BYTES) return text;
+  if (isWithinByteLimit(text, MAX_VALUE_BYTES)) return text;
   throw new AppError(`Value of ${key} exceeds ${MAX_VALUE_BYTES} bytes`, {
     userMessage:
       'Not saved. That is more clients or projects than Offscope can store. Delete unused ones or shorten their notes.',

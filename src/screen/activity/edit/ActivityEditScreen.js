@@ -34,10 +34,6 @@ export default function ActivityEditScreen({ route }) {
       )}
       <AssignmentField value={values} error={fieldErrors.clientId} onChange={updateValues} />
       <CategoryField {...getFieldProps('category')} />
-      <Section title="Class" isMinor>
-        <ClassGrid label="Class" {...getFieldProps('workClass')} />
-        <ScopeNote projectId={values.projectId} />
-      </Section>
       <TimingFields
         activityId={original?.id}
         timing={timing}
@@ -45,6 +41,10 @@ export default function ActivityEditScreen({ route }) {
         error={fieldErrors.timing}
         onChange={setTimingEdits}
       />
+      <Section title="Class" isMinor>
+        <ClassGrid label="Class" {...getFieldProps('workClass')} />
+        <ScopeNote projectId={values.projectId} />
+      </Section>
       <NoteField label="Note" placeholder="What was it about?" {...getFieldProps('note')} />
       <RateField
         label="Rate override"

@@ -18,7 +18,13 @@ function ActivityListRow({ activity, isSelecting, isSelected, onToggle, onReclas
   const navigation = useNavigation();
   const colors = useColors();
   const { clientName, projectName } = getAssignmentNames(useData(), activity);
-  const rowProps = { activity, title: joinDetails(clientName, projectName), shouldShowDate: false };
+  const rowProps = {
+    activity,
+    title: joinDetails(clientName, projectName),
+    excerpt: activity.note,
+    accessibilityHint: activity.note,
+    shouldShowDate: false,
+  };
 
   if (isSelecting) {
     return (

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
+import FilterChip from 'component/input/FilterChip';
 import { CATEGORY_BY_VALUE } from 'constants/categories';
 import { SPACING } from 'constants/tokens';
 import { useFormatter } from 'context/FormatterContext';
@@ -9,7 +10,6 @@ import { getProjectName } from 'domain/projects';
 import useData from 'hooks/useData';
 
 import { findClassChoice } from './classChoices';
-import FilterChip from './FilterChip';
 import FilterDialog from './FilterDialog';
 
 /** The five filters of the list. Those in use come first, so none applies out of sight. */

@@ -57,5 +57,5 @@ const styles = StyleSheet.create({
     paddingRight: SPACING.md,
   },
   activeButton: { paddingRight: 0 },
-  label: { maxWidth: 240 },
+  label: { maxWidth: 220 },
 });
