@@ -27,6 +27,12 @@ function createPlatformProject(platform) {
     preset: `jest-expo/${platform}`,
     testEnvironmentOptions: { customExportConditions: ['require', 'react-native'] },
     resolver: 'react-native-worklets/jest/resolver',
+    moduleNameMapper: {
+      // Metro loads this from source. Jest would pick the CommonJS build, in which Babel cannot
+      // recognize the gesture callbacks as worklets.
+      '^react-native-gesture-handler/ReanimatedSwipeable$':
+        'react-native-gesture-handler/src/components/ReanimatedSwipeable',
+    },
     testRegex: `${PLATFORM_TEST_PATTERN}.*\\.test\\.js$`,
     testMatch: null,
     transformIgnorePatterns: [

@@ -60,6 +60,10 @@ export const pressButton = (name) => pressElement(screen.getByRole('button', { n
 export const pressRadio = (name) => pressElement(screen.getByRole('radio', { name }));
 export const pressSwitch = (name) => pressElement(screen.getByRole('switch', { name }));
 
+/** Returns the element that shows this month's unpaid value on Home. */
+export const getHomeHeadline = () =>
+  screen.getByRole('heading', { name: /^Unpaid work this month/ });
+
 /** Replaces the text of the field with this label. */
 export function typeText(label, text) {
   const input = screen.getAllByLabelText(label).find((element) => element.type === 'TextInput');
@@ -92,4 +96,9 @@ export async function pressHardwareBack() {
 export async function readStoredData({ store }) {
   const { activityLog, ...data } = (await openDatabase(store)).getData();
   return { ...data, activities: listAllActivities(activityLog) };
+}
+
+/** Returns the stored activities: the counted ones, oldest first, and then the others. */
+export async function readActivities(services) {
+  return (await readStoredData(services)).activities;
 }
