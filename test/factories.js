@@ -1,5 +1,5 @@
 import { WORK_CLASS } from 'constants/workClasses';
-import { createActivityLog } from 'domain/activityLog';
+import { createActivityLog, listChronologically } from 'domain/activityLog';
 import { PROJECT_DEFAULTS } from 'domain/projects';
 import { DEFAULT_SETTINGS } from 'domain/schemas';
 import { buildTiming } from 'domain/timing';
@@ -84,6 +84,12 @@ export function createDataset({ settings, ...collections } = {}) {
 export function createData(overrides) {
   const { activities, ...data } = createDataset(overrides);
   return { ...data, activityLog: createActivityLog(activities) };
+}
+
+/** The inverse of createData. Counted activities come first, oldest first. */
+export function convertToDataset({ activityLog, ...data }) {
+  const activities = [...listChronologically(activityLog.days), ...activityLog.uncounted];
+  return { ...data, activities };
 }
 
 /** The third argument of a Command. */

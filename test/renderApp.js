@@ -2,10 +2,9 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { DOUBLE_TAP_MS } from 'constants/tokens';
-import { listAllActivities } from 'domain/activityLog';
 
 import App from '../App';
-import { createSeededStore, NOW, openDatabase } from './factories';
+import { convertToDataset, createSeededStore, NOW, openDatabase } from './factories';
 import { createFakeServices } from './fakeServices';
 import { emitAppState, emitBackPress } from './setup/nativeEvents';
 
@@ -94,8 +93,7 @@ export async function pressHardwareBack() {
 
 /** Reads the services' store as a fresh launch would, with activities as a plain array. */
 export async function readStoredData({ store }) {
-  const { activityLog, ...data } = (await openDatabase(store)).getData();
-  return { ...data, activities: listAllActivities(activityLog) };
+  return convertToDataset((await openDatabase(store)).getData());
 }
 
 /** Returns the stored activities: the counted ones, oldest first, and then the others. */

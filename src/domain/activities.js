@@ -34,10 +34,7 @@ export function buildActivity(data, fields, context) {
 export function addActivity(data, { timingEdits, ...fields }, context) {
   const timing = resolveTiming(null, timingEdits, context.now);
   const activity = buildActivity(data, { ...fields, ...timing }, context);
-  return putValidActivity(activity, {
-    clientId: getAssignmentError(data, activity),
-    timing: getTimingError(timing, context.now),
-  });
+  return addNewActivity(data, activity, getTimingError(timing, context.now));
 }
 
 /** Command: changes the given fields of a finished activity. */
@@ -60,15 +57,19 @@ export function putRevisedActivity(data, { original, activity, timingError }) {
   const isReassigned =
     activity.clientId !== original.clientId || activity.projectId !== original.projectId;
   const rateApplied = resolveEditedRate(data, original, activity).rate;
-  return putValidActivity(
-    { ...activity, rateApplied },
-    { clientId: isReassigned ? getAssignmentError(data, activity) : null, timing: timingError },
-  );
+  const ruleErrors = {
+    clientId: isReassigned ? getAssignmentError(data, activity) : null,
+    timing: timingError,
+  };
+  return {
+    activities: { put: [validateRecord(activitySchema, { ...activity, rateApplied }, ruleErrors)] },
+  };
 }
 
-/** Returns the Change that stores `activity`, after validateRecord has passed it. */
-export function putValidActivity(activity, ruleErrors) {
-  return { activities: { put: [validateRecord(activitySchema, activity, ruleErrors)] } };
+/** Returns the Change that adds `activity`, or throws a ValidationError. */
+export function addNewActivity(data, activity, timingError) {
+  const ruleErrors = { clientId: getAssignmentError(data, activity), timing: timingError };
+  return { activities: { add: [validateRecord(activitySchema, activity, ruleErrors)] } };
 }
 
 /** Command: deletes the activity with `id`. */

@@ -13,20 +13,24 @@
  * @param {ActivityFilter} filter
  * @returns {import('./activityLog').ActivityDay[]} The counted activities that match.
  */
-export function filterDays(log, { range, clientId, projectId, workClasses, category }) {
+export function filterDays(log, { range, ...fields }) {
   const days = range
     ? log.days.filter(({ date }) => date >= range.startDate && date <= range.endDate)
     : log.days;
-  if ([clientId, projectId, workClasses, category].every((value) => value === undefined)) {
-    return days;
-  }
+  return listPredicates(fields).reduce(applyPredicate, days);
+}
 
-  const isMatch = (activity) =>
-    (clientId === undefined || activity.clientId === clientId) &&
-    (projectId === undefined || activity.projectId === projectId) &&
-    (category === undefined || activity.category === category) &&
-    (workClasses === undefined || workClasses.includes(activity.workClass));
+// Only the fields in use get a predicate, so a scan of all activities does no other checks.
+function listPredicates({ clientId, projectId, workClasses, category }) {
+  return [
+    clientId !== undefined && ((activity) => activity.clientId === clientId),
+    projectId !== undefined && ((activity) => activity.projectId === projectId),
+    category !== undefined && ((activity) => activity.category === category),
+    workClasses !== undefined && ((activity) => workClasses.includes(activity.workClass)),
+  ].filter(Boolean);
+}
 
+function applyPredicate(days, isMatch) {
   return days
     .map(({ date, activities }) => ({ date, activities: activities.filter(isMatch) }))
     .filter((day) => day.activities.length > 0);

@@ -1,5 +1,5 @@
 import { MAX_DURATION_SEC } from 'constants/limits';
-import { compareStrings, findById, groupByKey } from 'utils/collections';
+import { compareStrings, concatenateArrays, findById, groupByKey } from 'utils/collections';
 
 /**
  * All activities, indexed by day so that reading a period costs only that period's size.
@@ -8,7 +8,8 @@ import { compareStrings, findById, groupByKey } from 'utils/collections';
  * @property {object[]} uncounted The running timer and activities whose duration needs correcting.
  *   They are kept out of `days`, so no total or export can include them.
  *
- * @typedef {{ date: string, activities: object[] }} ActivityDay Never empty; earliest start first.
+ * @typedef {{ date: string, activities: object[] }} ActivityDay Never empty. Its activities are in
+ *   no particular order, because sorting them all would slow every launch.
  */
 
 /**
@@ -19,10 +20,7 @@ export function createActivityLog(activities) {
   const groups = groupByKey(activities, getCountedDate);
   const uncounted = groups.get(null) ?? [];
   groups.delete(null);
-  const days = Array.from(groups, ([date, group]) => ({
-    date,
-    activities: group.sort(compareStarts),
-  }));
+  const days = Array.from(groups, ([date, group]) => ({ date, activities: group }));
   return { days: days.sort(compareDates), uncounted: uncounted.sort(compareStarts) };
 }
 
@@ -45,9 +43,14 @@ export function updateActivityLog(log, { removed, added }) {
   return { days: [...unchangedDays, ...days].sort(compareDates), uncounted };
 }
 
-/** Returns the activities of ActivityDays as one array, oldest first. */
+/** Returns the activities of ActivityDays as one array, for where their order does not matter. */
 export function flattenDays(days) {
-  return days.flatMap((day) => day.activities);
+  return concatenateArrays(days.map((day) => day.activities));
+}
+
+/** Returns the activities of ActivityDays, oldest first. */
+export function listChronologically(days) {
+  return concatenateArrays(days.map((day) => [...day.activities].sort(compareStarts)));
 }
 
 /** Returns every activity of an ActivityLog, counted or not. */
@@ -62,7 +65,13 @@ export function countActivities(days) {
 
 /** Returns the latest `limit` activities of ActivityDays, newest first. */
 export function listLatestActivities(days, limit) {
-  return flattenDays(days.slice(-limit)).slice(-limit).reverse();
+  let count = 0;
+  const firstDayIndex = days.findLastIndex((day) => {
+    count += day.activities.length;
+    return count >= limit;
+  });
+  const latestDays = days.slice(Math.max(0, firstDayIndex));
+  return listChronologically(latestDays).slice(-limit).reverse();
 }
 
 /** Returns the activity with this id, counted or not, or undefined. */

@@ -1,8 +1,11 @@
 import { findById, groupByKey } from 'utils/collections';
 import { sortByName } from 'utils/names';
 
-import { listAllActivities } from './activityLog';
+import { flattenDays } from './activityLog';
 import { getClientName, listActiveClients } from './clients';
+
+// How many of the latest days with work are searched for the activity that was created last.
+const SEARCHED_DAY_COUNT = 365;
 
 /**
  * Whom an activity is for.
@@ -64,7 +67,8 @@ export function getAvailableAssignment(data, { clientId, projectId }) {
  */
 export function getDefaultAssignment(data, clientId) {
   let lastCreated = { clientId, projectId: null, createdAt: '' };
-  listAllActivities(data.activityLog).forEach((activity) => {
+  const { days, uncounted } = data.activityLog;
+  [...flattenDays(days.slice(-SEARCHED_DAY_COUNT)), ...uncounted].forEach((activity) => {
     if (clientId && activity.clientId !== clientId) return;
     if (activity.createdAt >= lastCreated.createdAt) lastCreated = activity;
   });

@@ -9,8 +9,10 @@ import { indexById } from 'utils/collections';
  * @property {object[]} audits
  * @property {import('./activityLog').ActivityLog} activityLog
  *
- * @typedef {{ put?: object[], remove?: string[] }} RecordChange Whole records to add or replace,
- *   and ids to delete.
+ * @typedef {object} RecordChange
+ * @property {object[]} [put] Whole records, each replacing the one with its id if there is one.
+ * @property {object[]} [add] Like `put` for records with new ids, which spares the search.
+ * @property {string[]} [remove] Ids.
  *
  * What one user action does to AppData.
  * @typedef {object} Change
@@ -33,8 +35,8 @@ import { indexById } from 'utils/collections';
  * @param {RecordChange} recordChange
  * @returns {object[]} Replaced records keep their index and new ones are appended.
  */
-export function applyRecordChange(records, { put = [], remove = [] }) {
-  const recordsById = indexById([...records, ...put]);
+export function applyRecordChange(records, { add = [], put = [], remove = [] }) {
+  const recordsById = indexById([...records, ...put, ...add]);
   remove.forEach((id) => recordsById.delete(id));
   return [...recordsById.values()];
 }

@@ -1,22 +1,26 @@
 import { AWAITING_CLASSES } from 'constants/workClasses';
 
 import { filterDays } from './activityFilter';
-import { flattenDays } from './activityLog';
+import { flattenDays, listChronologically } from './activityLog';
 import { reviseRecord } from './changes';
 
 /** Command: gives all of `activities` one workClass. Their rates stay as they are. */
 export function reclassifyActivities(data, { activities, workClass }, { now }) {
-  return setWorkClasses(data, activities, () => workClass, now);
+  const dates = new Set(activities.map((activity) => activity.localDate));
+  const days = data.activityLog.days.filter((day) => dates.has(day.date));
+  return setWorkClasses(days, activities, () => workClass, now);
 }
 
 /** Command: undoes reclassifyActivities. `activities` are the records from before that change. */
 export function revertWorkClasses(data, { activities }, { now }) {
-  return setWorkClasses(data, activities, (activity) => activity.workClass, now);
+  return setWorkClasses(data.activityLog.days, activities, (activity) => activity.workClass, now);
 }
 
 /** Returns the activities awaiting classification: unclassified ones first, then newest first. */
 export function listAwaitingActivities(log) {
-  const activities = flattenDays(filterDays(log, { workClasses: AWAITING_CLASSES })).reverse();
+  const activities = listChronologically(
+    filterDays(log, { workClasses: AWAITING_CLASSES }),
+  ).reverse();
   return [
     ...activities.filter((activity) => activity.workClass === null),
     ...activities.filter((activity) => activity.workClass !== null),
@@ -24,11 +28,11 @@ export function listAwaitingActivities(log) {
 }
 
 // Starts from the stored records, so edits made since `activities` were read are kept.
-function setWorkClasses(data, activities, getWorkClass, now) {
+function setWorkClasses(days, activities, getWorkClass, now) {
   const workClassById = new Map();
   activities.forEach((activity) => workClassById.set(activity.id, getWorkClass(activity)));
 
-  const put = flattenDays(data.activityLog.days)
+  const put = flattenDays(days)
     .filter(({ id, workClass }) => workClassById.has(id) && workClassById.get(id) !== workClass)
     .map((stored) => reviseRecord(stored, { workClass: workClassById.get(stored.id) }, now));
   return { activities: { put } };

@@ -2,20 +2,44 @@ import { AWAITING_CLASSES } from 'constants/workClasses';
 import { getMonthRange } from 'utils/calendar';
 
 import { listLatestActivities } from './activityLog';
-import { calculateFilteredTotals } from './totals';
+import { calculateFilteredTotals, calculateTotals } from './totals';
 
 const RECENT_ACTIVITY_COUNT = 5;
+
+// A change replaces only the ActivityDays it touches, so only those are summed again.
+const awaitingSumByDay = new WeakMap();
 
 /**
  * @param {import('./changes').AppData} data
  * @param {string} today
- * @returns {{ monthTotals: object, awaitingSum: object, recentActivities: object[] }} `awaitingSum`
- *   covers all dates.
+ * @returns {{
+ *   monthTotals: object,
+ *   awaitingSum: { count: number, valueCents: number },
+ *   recentActivities: object[],
+ * }} `awaitingSum` covers all dates.
  */
 export function buildHomeFigures(data, today) {
+  const { days } = data.activityLog;
+  const awaitingSum = { count: 0, valueCents: 0 };
+  days.forEach((day) => {
+    const { count, valueCents } = getAwaitingSum(day, data.settings.roundingMinutes);
+    awaitingSum.count += count;
+    awaitingSum.valueCents += valueCents;
+  });
+
   return {
     monthTotals: calculateFilteredTotals(data, { range: getMonthRange(today) }),
-    awaitingSum: calculateFilteredTotals(data, { workClasses: AWAITING_CLASSES }).awaiting,
-    recentActivities: listLatestActivities(data.activityLog.days, RECENT_ACTIVITY_COUNT),
+    awaitingSum,
+    recentActivities: listLatestActivities(days, RECENT_ACTIVITY_COUNT),
   };
+}
+
+function getAwaitingSum(day, roundingMinutes) {
+  const cached = awaitingSumByDay.get(day);
+  if (cached?.roundingMinutes === roundingMinutes) return cached.sum;
+
+  const activities = day.activities.filter(({ workClass }) => AWAITING_CLASSES.includes(workClass));
+  const sum = calculateTotals(activities, roundingMinutes).awaiting;
+  awaitingSumByDay.set(day, { roundingMinutes, sum });
+  return sum;
 }

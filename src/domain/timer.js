@@ -1,7 +1,7 @@
 import { SECONDS_PER_HOUR } from 'utils/duration';
 import { AppError } from 'utils/errors';
 
-import { buildActivity, getActivity, putRevisedActivity, putValidActivity } from './activities';
+import { addNewActivity, buildActivity, getActivity, putRevisedActivity } from './activities';
 import { listLatestActivities } from './activityLog';
 import { getAssignmentError } from './assignment';
 import { reviseRecord } from './changes';
@@ -42,8 +42,7 @@ export function startTimer(data, fields, context) {
   }
   const timing = buildTiming(context.now.getTime(), 0);
   const timerFields = { ...fields, ...timing, endedAt: null, state: 'running' };
-  const timer = buildActivity(data, timerFields, context);
-  return putValidActivity(timer, { clientId: getAssignmentError(data, timer) });
+  return addNewActivity(data, buildActivity(data, timerFields, context), null);
 }
 
 /** Command: changes the given fields of the running timer. `timingEdits` may move its start. */

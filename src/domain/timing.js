@@ -3,7 +3,7 @@ import { addCalendarDays } from 'utils/calendar';
 import { convertToEpochMs, convertToWallClock, getUtcOffsetMinutes } from 'utils/wallClock';
 
 import { filterDays } from './activityFilter';
-import { flattenDays } from './activityLog';
+import { listChronologically } from './activityLog';
 
 // A 24-hour activity recorded in the farthest zone can overlap one that is this many days away.
 const OVERLAP_SEARCH_DAYS = 3;
@@ -114,7 +114,7 @@ export function findOverlaps(log, { id, startedAt, endedAt, localDate }) {
     startDate: addCalendarDays(localDate, -OVERLAP_SEARCH_DAYS),
     endDate: addCalendarDays(localDate, OVERLAP_SEARCH_DAYS),
   };
-  return flattenDays(filterDays(log, { range })).filter(
+  return listChronologically(filterDays(log, { range })).filter(
     (other) => other.id !== id && other.startedAt < endedAt && startedAt < other.endedAt,
   );
 }

@@ -32,6 +32,11 @@ export function findById(records, id) {
   return records.find((record) => record.id === id);
 }
 
+/** Returns the items of several arrays as one. Without a JIT this is far faster than `flat`. */
+export function concatenateArrays(arrays) {
+  return [].concat(...arrays);
+}
+
 /** Comparator for ascending code unit order, which is chronological for ISO dates and datetimes. */
 export function compareStrings(first, second) {
   if (first > second) return 1;

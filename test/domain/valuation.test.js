@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { MAX_DURATION_SEC } from 'constants/limits';
 import { WORK_CLASS } from 'constants/workClasses';

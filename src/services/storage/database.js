@@ -1,12 +1,13 @@
 import { createActivityLog } from 'domain/activityLog';
 import { DEFAULT_SETTINGS } from 'domain/schemas';
+import { concatenateArrays } from 'utils/collections';
 import { AppError } from 'utils/errors';
 
-import { createChunkDirectory, listChunkKeys } from './activityChunks';
+import { listChunkKeys } from './activityChunks';
 import { eraseStore } from './eraseStore';
 import { planChange } from './planChange';
 import { readStore } from './readStore';
-import { isChunkKey, isQuarantineKey, KEYS, SCHEMA_VERSION } from './storageKeys';
+import { isQuarantineKey, KEYS, SCHEMA_VERSION } from './storageKeys';
 import { createStoreWriter } from './storeWriter';
 import { createTaskQueue } from './taskQueue';
 
@@ -32,7 +33,6 @@ export function createDatabase(store) {
   let eraseCount = 0;
   let contents;
   let writer;
-  let chunkDirectory;
 
   function publishSnapshot(nextSnapshot) {
     snapshot = nextSnapshot;
@@ -59,7 +59,6 @@ export function createDatabase(store) {
     const lostKeys = [...unreadableKeys].filter((key) => !values.has(key));
     unreadableKeys.clear();
     writer = createStoreWriter(store, contents);
-    chunkDirectory = createChunkDirectory(values);
     publishData(buildData(values), [...new Set([...corruptTexts.keys(), ...lostKeys])]);
   }
 
@@ -68,16 +67,14 @@ export function createDatabase(store) {
       ? []
       : [{ key: KEYS.schemaVersion, value: SCHEMA_VERSION }];
     await writer.writeAll([...versionWrites, ...writes], onProgress);
-    chunkDirectory.registerChunks(writes.map(({ key }) => key).filter(isChunkKey));
   }
 
   async function applyChange(createChange, onProgress) {
     if (snapshot.status !== 'ready') throw new Error(`Cannot write in status ${snapshot.status}`);
     const change = await createChange(snapshot.data);
-    const { nextData, writes } = planChange(snapshot.data, change, chunkDirectory);
+    const { nextData, writes } = planChange(snapshot.data, change, contents.values);
     if (writes.length > 0) {
       await writeValues(writes, onProgress);
-      chunkDirectory.unregisterIds(change.activities?.remove ?? []);
       publishData(nextData, snapshot.damagedKeys);
     }
     return change;
@@ -137,11 +134,12 @@ export function createDatabase(store) {
 }
 
 function buildData(values) {
+  const chunks = listChunkKeys(values).map((key) => values.get(key));
   return {
     settings: values.get(KEYS.settings) ?? values.get(KEYS.settingsReplica) ?? DEFAULT_SETTINGS,
     clients: values.get(KEYS.clients) ?? [],
     projects: values.get(KEYS.projects) ?? [],
     audits: values.get(KEYS.audits) ?? [],
-    activityLog: createActivityLog(listChunkKeys(values).flatMap((key) => values.get(key))),
+    activityLog: createActivityLog(concatenateArrays(chunks)),
   };
 }

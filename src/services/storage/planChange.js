@@ -1,6 +1,7 @@
 import { updateActivityLog } from 'domain/activityLog';
 import { applyRecordChange } from 'domain/changes';
 
+import { planChunkWrites } from './activityChunks';
 import { KEYS } from './storageKeys';
 
 /**
@@ -8,10 +9,10 @@ import { KEYS } from './storageKeys';
  * stopping after any of them leaves no record that refers to a missing one.
  * @param {import('domain/changes').AppData} data
  * @param {import('domain/changes').Change} change
- * @param {object} chunkDirectory From createChunkDirectory.
+ * @param {Map<string, unknown>} storedValues By key.
  * @returns {{ nextData: object, writes: { key: string, value: unknown }[] }}
  */
-export function planChange(data, change, chunkDirectory) {
+export function planChange(data, change, storedValues) {
   const nextData = { ...data };
 
   function planSettings() {
@@ -28,8 +29,9 @@ export function planChange(data, change, chunkDirectory) {
 
   function planActivities() {
     if (isEmptyChange(change.activities)) return [];
-    const { writes, replaced } = chunkDirectory.planWrites(change.activities);
-    const added = change.activities.put ?? [];
+    const { writes, replaced } = planChunkWrites(storedValues, change.activities);
+    const { add = [], put = [] } = change.activities;
+    const added = [...put, ...add];
     nextData.activityLog = updateActivityLog(data.activityLog, { removed: replaced, added });
     return writes;
   }
@@ -42,6 +44,6 @@ export function planChange(data, change, chunkDirectory) {
   return { nextData, writes: [...planSettings(), ...recordWrites, ...planCollection('audits')] };
 }
 
-function isEmptyChange({ put = [], remove = [] } = {}) {
-  return put.length === 0 && remove.length === 0;
+function isEmptyChange({ add = [], put = [], remove = [] } = {}) {
+  return add.length + put.length + remove.length === 0;
 }

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { addActivity, deleteActivity, updateActivity } from 'domain/activities';
 import { listAllActivities } from 'domain/activityLog';
@@ -9,6 +9,7 @@ import { generateDataset } from '../../../dev/generateDataset';
 import { activityArbitrary, datasetArbitrary, PROPERTY_OPTIONS } from '../../arbitraries';
 import {
   CLIENT_ID,
+  convertToDataset,
   createActivity,
   createClient,
   createSeededStore,
@@ -93,7 +94,8 @@ test('after any edits, a reload equals memory', async () => {
         const activities = isRemoval ? { remove: [id] } : { put: [{ ...activity, id }] };
         await database.applyChange(() => ({ activities }));
       }
-      expect((await openDatabase(store)).getData()).toEqual(database.getData());
+      const reloadedData = (await openDatabase(store)).getData();
+      expect(convertToDataset(reloadedData)).toEqual(convertToDataset(database.getData()));
     }),
     PROPERTY_OPTIONS,
   );
