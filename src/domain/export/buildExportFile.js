@@ -33,10 +33,10 @@ export function countExportedActivities({ activityLog }, options) {
 /**
  * @param {import('domain/changes').AppData} data
  * @param {ExportOptions} options
- * @param {{ formatter: object, today: string, regionCode: ?string }} context
+ * @param {{ formatter: object, today: string, regionCode: ?string, isWebKit?: boolean }} context
  * @returns {Promise<object>} `{ name, mimeType, text }`, or `{ name, html }` and a PageSetup.
  */
-export async function buildExportFile(data, options, { formatter, today, regionCode }) {
+export async function buildExportFile(data, options, { formatter, today, regionCode, isWebKit }) {
   const { format, range, clientId } = options;
   const clientName = clientId && getAssignmentNames(data, options).clientName;
   const getName = (title, extension) => buildFileName({ title, clientName, range, extension });
@@ -56,5 +56,5 @@ export async function buildExportFile(data, options, { formatter, today, regionC
     return { name, mimeType: 'text/plain', text: renderSummaryText(summary) };
   }
   const pageSetup = getPageSetup(regionCode);
-  return { name, html: renderSummaryHtml(summary, pageSetup), ...pageSetup };
+  return { name, html: renderSummaryHtml(summary, pageSetup, { isWebKit }), ...pageSetup };
 }

@@ -24,8 +24,7 @@ export const CSV_COLUMNS = [
 
 const ROWS_PER_BATCH = 1000;
 const NEWLINE = '\r\n';
-// papaparse's own pattern does not match a cell that has several lines.
-const FORMULA_START = /^[=+\-@\t\r\n]/;
+const FORMULA_PREFIXES = new Set(['=', '+', '-', '@', '\t', '\r', '\n']);
 
 /**
  * Builds a CSV file of the matching activities, oldest first. It yields between batches of rows.
@@ -37,21 +36,26 @@ const FORMULA_START = /^[=+\-@\t\r\n]/;
 export async function buildCsv(data, filter, { hasDecimalComma = false } = {}) {
   const activities = flattenDays(filterDays(data.activityLog, filter));
   const buildRow = createRowBuilder(data, hasDecimalComma);
-  const serializeRows = (rows) =>
-    Papa.unparse(rows, {
-      delimiter: hasDecimalComma ? ';' : ',',
-      newline: NEWLINE,
-      quotes: true,
-      escapeFormulae: FORMULA_START,
-    });
+  const delimiter = hasDecimalComma ? ';' : ',';
 
-  const chunks = [serializeRows([CSV_COLUMNS])];
+  const chunks = [Papa.BYTE_ORDER_MARK, serializeRows([CSV_COLUMNS], delimiter)];
   for (let startIndex = 0; startIndex < activities.length; startIndex += ROWS_PER_BATCH) {
     if (startIndex > 0) await yieldToEventLoop();
     const batch = activities.slice(startIndex, startIndex + ROWS_PER_BATCH);
-    chunks.push(serializeRows(batch.map(buildRow)));
+    chunks.push(serializeRows(batch.map(buildRow), delimiter));
   }
-  return Papa.BYTE_ORDER_MARK + chunks.join(NEWLINE) + NEWLINE;
+  return chunks.join('');
+}
+
+function serializeRows(rows, delimiter) {
+  const text = Papa.unparse(rows, { delimiter, newline: NEWLINE, quotes: true });
+  // Unlike +, join copies the text into one flat string, which frees papaparse's per-cell pieces.
+  return [text, NEWLINE].join('');
+}
+
+// papaparse's escapeFormulae would test all 11 cells of a row, though only 3 hold the user's text.
+function escapeFormula(text) {
+  return FORMULA_PREFIXES.has(text[0]) ? `'${text}` : text;
 }
 
 function createRowBuilder({ clients, projects, settings: { roundingMinutes } }, hasDecimalComma) {
@@ -67,13 +71,13 @@ function createRowBuilder({ clients, projects, settings: { roundingMinutes } }, 
       start.time,
       end.time,
       localizeDecimal(String(Math.round((valuedSec * 100) / 60) / 100)),
-      getClientName(clientsById.get(activity.clientId)),
-      projectsById.get(activity.projectId)?.name ?? '',
+      escapeFormula(getClientName(clientsById.get(activity.clientId))),
+      escapeFormula(projectsById.get(activity.projectId)?.name ?? ''),
       activity.category,
       activity.workClass ?? '',
       localizeDecimal(activity.rateApplied.toFixed(2)),
       localizeDecimal((calculateValueCents(activity, roundingMinutes) / 100).toFixed(2)),
-      activity.note,
+      escapeFormula(activity.note),
     ];
   };
 }

@@ -17,18 +17,26 @@ const MAX_LISTED_WEEK_COUNT = 14;
  */
 export function renderReportText(report, data, formatter) {
   const { filter, totals, groups, weeks, repeated } = report;
-  const { formatRange, formatMoney, formatHours } = formatter;
+  const { formatRange, formatMonth, formatMoney, formatHours } = formatter;
   const isForOneClient = filter.clientId !== undefined;
 
   function listRows(heading, rows, describeTotals = describeUnpaidShare) {
-    const items = rows.map((row) => {
-      const { title, subtitle } = getRowName(row, data, formatter);
-      return `${subtitle ? `${title} (${subtitle})` : title}: ${describeTotals(row.totals)}`;
-    });
-    return buildList(heading, items);
+    return buildList(
+      heading,
+      rows.map((row) => `${getRowLabel(row)}: ${describeTotals(row.totals)}`),
+    );
+  }
+
+  function getRowLabel(row) {
+    // A month that the period cuts short keeps its name and year, as the file may be read later.
+    if (row.kind === 'month') return formatMonth(row.filter.range.startDate);
+    const { title, subtitle } = getRowName(row, data, formatter);
+    return subtitle ? `${title} (${subtitle})` : title;
   }
 
   function describeUnpaidShare({ unpaid, all }) {
+    if (all.count === 0) return 'no work recorded';
+    if (unpaid.count === 0) return `none of ${formatHours(all.durationSec)}`;
     const hours = `${formatHours(unpaid.durationSec)} of ${formatHours(all.durationSec)}`;
     return joinDetails(formatMoney(unpaid.valueCents), hours);
   }

@@ -42,6 +42,7 @@ const SUMMARY_CLASSES = [
   { key: 'awaiting', label: 'Awaiting your approval', isItemized: true },
 ];
 
+const VALUE_EXPLANATION = 'Values show what the time is worth.';
 const DISCLAIMER = 'This summary is for your information. It is not an invoice.';
 
 /**
@@ -76,11 +77,14 @@ export function buildSummary(data, options, formatter) {
   const projects = listClientProjects(data.projects, options.clientId).filter(({ id }) =>
     projectIds.has(id),
   );
-  const context = { ...options, projects, roundingMinutes, formatter };
+  // A single project is named once, in the title, and not on every row.
+  const isSingleProject = projectIds.size === 1;
+  const context = { ...options, projects, isSingleProject, roundingMinutes, formatter };
 
   return {
     title: 'Work summary',
-    ...getAssignmentNames(data, options),
+    clientName: getAssignmentNames(data, options).clientName,
+    projectName: isSingleProject ? projects[0]?.name : undefined,
     period: formatter.formatRange(options.range, { shouldShowYear: true }),
     overview: classes.map(({ key, label, isItemized }) => ({
       key,
@@ -95,8 +99,13 @@ export function buildSummary(data, options, formatter) {
     sections: classes
       .filter(({ isItemized }) => isItemized)
       .map((summaryClass) => buildSection(summaryClass, activities, totals, context)),
-    footnote: [describeRounding(roundingMinutes, formatter), DISCLAIMER].filter(Boolean).join(' '),
+    footnote: buildFootnote(context),
   };
+}
+
+function buildFootnote({ hasAmounts, roundingMinutes, formatter }) {
+  const roundingNote = describeRounding(roundingMinutes, formatter);
+  return [roundingNote, hasAmounts && VALUE_EXPLANATION, DISCLAIMER].filter(Boolean).join(' ');
 }
 
 function listScopes({ projects, hasAmounts, formatter: { formatMoney, formatNumber } }) {

@@ -8,26 +8,29 @@ import { buildStylesheet } from './stylesheet';
 /**
  * @param {import('./buildSummary').Summary} summary
  * @param {import('./pageSetup').PageSetup} pageSetup
+ * @param {{ isWebKit?: boolean }} [options] Whether WebKit prints it, as on iOS.
  * @returns {string} A self-contained document to print. Every text of `summary` is escaped.
  */
-export function renderSummaryHtml(summary, pageSetup) {
+export function renderSummaryHtml(summary, pageSetup, { isWebKit = false } = {}) {
   const { title, clientName, projectName, period, overview, scope, sections, footnote } = summary;
+  const runningTitle = joinDetails(title, clientName, period);
+  const maxFigureLength = getMaxFigureLength(overview);
   return `<!DOCTYPE html>
 <html lang="en">
 <head>
 <meta charset="utf-8">
 <meta name="viewport" content="width=device-width, initial-scale=1">
-<title>${escapeHtml(joinDetails(title, clientName, period))}</title>
-<style>${buildStylesheet(pageSetup, getMaxFigureLength(overview))}</style>
+<title>${escapeHtml(runningTitle)}</title>
+<style>${buildStylesheet(pageSetup, { runningTitle, maxFigureLength })}</style>
 </head>
-<body>
+<body${isWebKit ? ' class="webkit"' : ''}>
 <header>
   <div class="spread">${renderText('h1', title)}${renderText('p', period, 'period')}</div>
   ${renderText('p', clientName, 'client')}${renderText('p', projectName, 'project')}
 </header>
 ${renderOverview(overview)}
 ${renderScope(scope)}
-${sections.map(renderSection).join('\n')}
+${sections.map((section) => renderSection(section, isWebKit)).join('\n')}
 ${renderText('footer', footnote)}
 </body>
 </html>`;
@@ -49,10 +52,14 @@ function renderOverview(overview) {
     ({ key, durationSec }) => `<div class="${key}" style="flex-grow: ${durationSec}"></div>`,
   );
   const items = overview.map(
-    ({ key, label, figures: [time, amount] }) =>
-      `<div class="${key}">${renderText('dt', label)}${renderText('dd', time, 'time')}${renderText('dd', amount)}</div>`,
+    ({ key, label, figures: [time, amount] }) => `<div class="${key}">
+  ${renderText('dt', label)}${renderText('dd', time, 'time')}${renderText('dd', amount)}
+</div>`,
   );
-  return `<div class="bar">${segments.join('')}</div>\n<dl>${items.join('')}</dl>`;
+  return `<div class="overview">
+  <div class="bar">${segments.join('')}</div>
+  <dl>${items.join('')}</dl>
+</div>`;
 }
 
 function renderScope({ title, projects }) {
@@ -65,8 +72,9 @@ function renderScope({ title, projects }) {
   return renderBlocks('agreed', title, items);
 }
 
-function renderSection({ key, title, tables }) {
-  return renderBlocks(key, title, tables.flatMap(splitTable).map(renderTable));
+function renderSection({ key, title, tables }, isWebKit) {
+  const printedTables = isWebKit ? tables.flatMap(splitTable) : tables;
+  return renderBlocks(key, title, printedTables.map(renderTable));
 }
 
 // The title is inside the first block because WebKit ignores `break-after: avoid`.
@@ -83,14 +91,20 @@ function renderTable({ heading, figureHeadings, rows, total }) {
   const figureColumns = '<col class="figure">'.repeat(figureHeadings.length);
   return `<table>
 <colgroup><col class="date"><col>${figureColumns}</colgroup>
-<thead><tr><th colspan="2">${escapeHtml(heading)}</th>${renderFigures('th', figureHeadings)}</tr></thead>
+<thead>
+  <tr><th colspan="2">${escapeHtml(heading)}</th>${renderFigures('th', figureHeadings)}</tr>
+</thead>
 <tbody>${rows.map(renderRow).join('\n')}</tbody>
 ${total ? `<tbody class="total">${renderRow(total)}</tbody>` : ''}
 </table>`;
 }
 
 function renderRow({ date, label, detail, note, figures }) {
-  const description = `${escapeHtml(label)} ${renderText('bdi', detail)}${renderText('p', note, 'note')}`;
+  const description = [
+    escapeHtml(label),
+    renderText('bdi', detail),
+    renderText('p', note, 'note'),
+  ].join(' ');
   const cells = date
     ? `${renderText('td', date, 'date')}<td>${description}</td>`
     : `<td colspan="2">${description}</td>`;

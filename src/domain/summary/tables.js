@@ -1,5 +1,5 @@
 import { CATEGORY_BY_VALUE } from 'constants/categories';
-import { listCategoryRows } from 'domain/report/groupRows';
+import { calculateTotals } from 'domain/totals';
 import { calculateValueCents, roundUpDuration } from 'domain/valuation';
 import { findById, groupByKey } from 'utils/collections';
 import { formatDuration } from 'utils/duration';
@@ -19,7 +19,8 @@ import { joinDetails } from 'utils/text';
  * @property {string} [note]
  * @property {string[]} figures The time and, unless amounts are hidden, the value.
  *
- * `context` is buildSummary's options with `projects`, `roundingMinutes` and `formatter` added.
+ * `context` is buildSummary's options plus `projects`, `isSingleProject`, `roundingMinutes` and
+ * `formatter`.
  */
 
 /** Returns the `figures` of a SummaryRow for a Sum. */
@@ -30,14 +31,18 @@ export function formatFigures({ durationSec, valueCents }, { hasAmounts, formatt
 
 /** Returns the SummaryRow that totals a section. */
 export function buildTotalRow(sum, context) {
-  return buildSumRow('Total', sum, context);
+  return buildSumRow('Total for the period', sum, context);
 }
 
-/** Returns a SummaryTable of unpaid activities with a row for each category. */
+/** Returns a SummaryTable with a row for each category, longest time first. */
 export function buildCategoryTable(activities, context) {
-  const rows = listCategoryRows(activities, {}, context).map(({ filter, totals }) =>
-    buildSumRow(CATEGORY_BY_VALUE.get(filter.category).pluralLabel, totals.all, context),
-  );
+  const rows = [...groupByKey(activities, ({ category }) => category)]
+    .map(([category, group]) => ({
+      label: CATEGORY_BY_VALUE.get(category).pluralLabel,
+      sum: calculateTotals(group, context.roundingMinutes).all,
+    }))
+    .sort((first, second) => second.sum.durationSec - first.sum.durationSec)
+    .map(({ label, sum }) => buildSumRow(label, sum, context));
   return buildTable('By category', rows, context);
 }
 
@@ -60,7 +65,7 @@ function buildSumRow(label, sum, context) {
 }
 
 function buildActivityRow(activity, context) {
-  const { projectId, projects, hasNotes, roundingMinutes, formatter } = context;
+  const { projects, isSingleProject, hasNotes, roundingMinutes, formatter } = context;
   const { durationSec } = activity;
   const valuedSec = roundUpDuration(durationSec, roundingMinutes);
   const valueCents = calculateValueCents(activity, roundingMinutes);
@@ -70,7 +75,7 @@ function buildActivityRow(activity, context) {
     date: formatter.formatFullDate(activity.localDate),
     label: CATEGORY_BY_VALUE.get(activity.category).label,
     detail: joinDetails(
-      projectId === undefined && findById(projects, activity.projectId)?.name,
+      !isSingleProject && findById(projects, activity.projectId)?.name,
       valuedTime !== figures[0] && `counted as ${valuedTime}`,
     ),
     note: hasNotes ? activity.note.trim() : '',

@@ -43,7 +43,7 @@ export default function EmptyExport({ options, onOpenPicker }) {
       message={
         isSummary
           ? 'Internal and unclassified entries never appear in a client summary. Try other dates.'
-          : 'No entries match. Try other dates or another client.'
+          : 'Try other dates or another client.'
       }
     >
       {renderButton('Change dates', () => onOpenPicker('range'))}

@@ -1,4 +1,5 @@
 import { useMemo, useState } from 'react';
+import { Platform } from 'react-native';
 
 import ExportButtons from 'component/button/ExportButtons';
 import Screen from 'component/layout/Screen';
@@ -33,7 +34,8 @@ export default function ExportScreen({ route }) {
 
   async function exportFile(destination) {
     const { regionCode } = formatter.locale;
-    const file = await buildExportFile(data, options, { formatter, today, regionCode });
+    const isWebKit = Platform.OS === 'ios';
+    const file = await buildExportFile(data, options, { formatter, today, regionCode, isWebKit });
     return file.html ? exportPdf({ ...file, destination }) : exportText({ ...file, destination });
   }
 

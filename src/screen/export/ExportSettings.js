@@ -13,6 +13,7 @@ export default function ExportSettings({ options, onChange, onOpenPicker }) {
   const { formatRange, locale } = useFormatter();
   const { clientName, projectName = ALL_PROJECTS.label } = getAssignmentNames(data, options);
   const isSummary = options.format === 'summary';
+  const hasSummary = isSummary && options.clientId !== undefined;
   const hasClients = data.clients.length > 0;
   const hasProjects = data.projects.some(({ clientId }) => clientId === options.clientId);
   const hasSeparatorChoice = options.format === 'csv' && locale.decimalSeparator === ',';
@@ -42,10 +43,10 @@ export default function ExportSettings({ options, onChange, onOpenPicker }) {
       {hasClients &&
         renderPickerRow('clientId', 'Client', options.clientId ? clientName : noClientLabel)}
       {hasSeparatorChoice && renderChoiceRow('hasDecimalComma', 'Separator', SEPARATORS)}
-      {isSummary && hasProjects && renderPickerRow('projectId', 'Project', projectName)}
-      {isSummary && renderChoiceRow('summaryExtension', 'File type', FILE_TYPES)}
-      {isSummary && renderSwitchRow('hasAmounts', 'Show amounts')}
-      {isSummary && renderSwitchRow('hasNotes', 'Show my notes')}
+      {hasSummary && hasProjects && renderPickerRow('projectId', 'Project', projectName)}
+      {hasSummary && renderChoiceRow('summaryExtension', 'File type', FILE_TYPES)}
+      {hasSummary && renderSwitchRow('hasAmounts', 'Show amounts')}
+      {hasSummary && renderSwitchRow('hasNotes', 'Show my notes')}
     </RowGroup>
   );
 }

@@ -21,7 +21,7 @@ export default function ReportPreview({ options: { range, clientId } }) {
   return (
     <Card>
       <AppText variant="caption" selectable>
-        {text}
+        {text.trimEnd()}
       </AppText>
     </Card>
   );
