@@ -2,7 +2,7 @@ import { useState } from 'react';
 
 import Button from 'component/button/Button';
 import Avatar from 'component/icon/Avatar';
-import TextField from 'component/input/TextField';
+import NameField from 'component/input/NameField';
 import { useFormatter } from 'context/FormatterContext';
 import { listActiveClients } from 'domain/clients';
 import { validateClientName } from 'domain/import/questions';
@@ -54,10 +54,9 @@ export default function ClientStep({ file, plan, clientName, onSubmit, onBack })
         value={form.values.selectedName}
         onChange={selectClient}
       />
-      <TextField
+      <NameField
         key={selectionCount}
         label="New client’s name"
-        autoCapitalize="words"
         error={form.fieldErrors.name}
         onChange={(name) => form.updateValues({ selectedName: undefined, name })}
         onSubmitEditing={form.submitForm}

@@ -91,16 +91,12 @@ export default function ResultStep({ file, change, onUndone }) {
         />
       </EmptyState>
       <RowGroup>
-        {unclassifiedCount > 1 && (
-          <Row
-            leading={<IconTile icon="layers" tone="awaiting" />}
-            title="Classify many at once"
-            subtitle="Filter the Work list, then select entries"
-            onPress={() =>
-              navigation.navigate(ROUTES.activityList, { filter: { range, workClasses: [null] } })
-            }
-          />
-        )}
+        <Row
+          leading={<IconTile icon="list" tone="info" />}
+          title="See the entries"
+          subtitle="The Work list for the imported period"
+          onPress={() => navigation.navigate(ROUTES.activityList, { filter: { range } })}
+        />
         <Row
           leading={<IconTile icon="stats-chart" />}
           title="See the report"

@@ -1,6 +1,9 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import Screen from 'component/layout/Screen';
+import { DOUBLE_TAP_MS, SPACING } from 'constants/tokens';
 
 const BACK_ACTION_TYPES = ['GO_BACK', 'POP'];
 const MAX_FILE_NAME_LENGTH = 32;
@@ -13,13 +16,33 @@ function shortenFileName(name) {
 }
 
 /** A step for `file`. With `onBack`, the back button, gesture and Android Back call it instead. */
-export default function StepScreen({ file, onBack, ...screenProps }) {
+export default function StepScreen({ file, footer, onBack, ...screenProps }) {
   const navigation = useNavigation();
+  const [isFooterEnabled, setIsFooterEnabled] = useState(false);
+
+  // Each step's button appears where the last one was, so a double tap would press both.
+  useEffect(() => {
+    const timeoutId = setTimeout(() => setIsFooterEnabled(true), DOUBLE_TAP_MS);
+    return () => clearTimeout(timeoutId);
+  }, []);
 
   usePreventRemove(Boolean(onBack), ({ data: { action } }) => {
     if (BACK_ACTION_TYPES.includes(action.type)) onBack();
     else navigation.dispatch(action);
   });
 
-  return <Screen subtitle={shortenFileName(file.name)} {...screenProps} />;
+  return (
+    <Screen
+      subtitle={shortenFileName(file.name)}
+      footer={
+        footer && <View style={[styles.footer, !isFooterEnabled && styles.disabled]}>{footer}</View>
+      }
+      {...screenProps}
+    />
+  );
 }
+
+const styles = StyleSheet.create({
+  footer: { gap: SPACING.sm },
+  disabled: { pointerEvents: 'none' },
+});

@@ -3,7 +3,8 @@ import { importEntries, undoImport } from 'domain/import/commands';
 import { saveProject } from 'domain/projects';
 import { updateSettings } from 'domain/settings';
 
-import { createImporter, parseCsv, readFixture } from './importHelpers';
+import { createImporter, parseCsv } from './importHelpers';
+import { readFixture } from './readFixture';
 
 const HEADER = 'Date,Hours,Client,Project,Rate';
 

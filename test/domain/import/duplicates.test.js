@@ -106,9 +106,7 @@ test.each([1, 2, 3, 4])('completes an import that was killed at write %d', async
   killedImporter.store.failWritesFrom(writeIndex);
   await expect(killedImporter.importCsv(csv)).rejects.toThrow();
 
-  const importer = await createImporter({
-    store: createFakeStore(killedImporter.store.getEntries()),
-  });
+  const importer = await createImporter(createFakeStore(killedImporter.store.getEntries()));
   await importer.importCsv(csv);
   expect(importer.listActivities()).toHaveLength(250);
   expect(importer.getData().clients).toHaveLength(1);

@@ -25,7 +25,7 @@ test('summarizes the days and time of the new rows', async () => {
 test('lists skipped rows in file order, and creates no client for them', async () => {
   const plan = await importer.planCsv([
     'Date,Start,Hours,Client',
-    '2027-01-21,14:30,1,A',
+    '2027-01-21,13:30,1,A',
     '2026-03-02,9:00,25,B',
   ]);
   expect(plan.skippedRows).toEqual([

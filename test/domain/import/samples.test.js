@@ -4,7 +4,8 @@ import Papa from 'papaparse';
 
 import { calculateValueCents } from 'domain/valuation';
 
-import { createImporter, parseCsv, readFixture } from './importHelpers';
+import { createImporter, parseCsv } from './importHelpers';
+import { readFixture } from './readFixture';
 
 const SAMPLES = [
   { name: 'toggl-classic.csv', count: 3, durationSec: 9620, skippedRowNumbers: [] },
