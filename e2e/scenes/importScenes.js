@@ -54,7 +54,7 @@ export default [
     name: 'import-progress',
     async performSteps(page) {
       await openFile(page, 'five-years.csv', LONG_CSV);
-      await page.getByRole('progressbar', { name: 'Checking the rows' }).waitFor();
+      await page.getByRole('heading', { name: 'Review' }).waitFor();
     },
   },
   createReviewScene('import-review'),

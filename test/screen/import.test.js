@@ -121,6 +121,16 @@ describe('questions', () => {
     expect(await readActivities()).toMatchObject([{ localDate: '2026-05-18', durationSec: 5400 }]);
   });
 
+  test('lets the client come from an unrecognized column', async () => {
+    await openFile('Date,Hours,Billed to\n2026-03-02,1,Kiln');
+    await pressButton('Take the client from a column');
+    await pressButton('Billed to: Not used');
+    await pressRadio('Client');
+    await pressButton('Continue');
+    await pressButton('Import 1 entry');
+    expect((await readStoredData(services)).clients).toMatchObject([{ name: 'Kiln' }]);
+  });
+
   test('does not import on a double tap of Continue', async () => {
     await openFile(readFixture('clockify-ambiguous.csv'));
     await pressRadio('Day first');
@@ -230,6 +240,13 @@ describe('importing', () => {
       projects: [],
       activities: [],
     });
+  });
+
+  test('returns to the review after an undo', async () => {
+    await openFile(readFixture('harvest.csv'));
+    await pressButton('Import 3 entries');
+    await pressButton('Undo import');
+    expect(screen.getByRole('button', { name: 'Import 3 entries' })).toBeOnTheScreen();
   });
 
   test('asks before undoing entries that were classified since', async () => {

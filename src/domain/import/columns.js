@@ -1,3 +1,4 @@
+import { CSV_COLUMNS } from '../export/csv';
 import { normalizeValue, parseName } from './cells/text';
 import { splitTimestamp } from './cells/time';
 import { HEADER_NAMES } from './headerNames';
@@ -6,7 +7,6 @@ import { memoize } from './memoize';
 
 const FIELD_BY_NAME = createKeywordIndex(HEADER_NAMES);
 const BRACKETED_SUFFIX = /[([（](.*)[)\]）]/;
-const OFFSCOPE_NAMES = ['minutes', 'category', 'class', 'rate'];
 const SAMPLE_ROW_COUNT = 200;
 const SAMPLE_VALUE_COUNT = 3;
 
@@ -25,7 +25,7 @@ export function countNamedFields(cells) {
 /** Tells whether `headers` are those of Offscope's own CSV, in any order. */
 export function isOffscopeHeader(headers) {
   const names = headers.map(getHeaderName);
-  return OFFSCOPE_NAMES.every((name) => names.includes(name));
+  return CSV_COLUMNS.every((name) => names.includes(name));
 }
 
 /**

@@ -14,7 +14,15 @@ import QuestionOptions from './QuestionOptions';
 import StepScreen from './StepScreen';
 
 /** Asks for the client of the rows that name none: a known one, or a new one by name. */
-export default function ClientStep({ file, plan, clientName, onSubmit, onBack }) {
+export default function ClientStep({
+  file,
+  plan,
+  clientName,
+  hasClientColumn,
+  onSubmit,
+  onEditColumns,
+  onBack,
+}) {
   const { clients } = useData();
   const { formatCount } = useFormatter();
   const confirmDiscard = useDiscardConfirmation();
@@ -35,8 +43,8 @@ export default function ClientStep({ file, plan, clientName, onSubmit, onBack })
     setSelectionCount(selectionCount + 1);
   }
 
-  async function leaveStep() {
-    if (form.values.name === '' || (await confirmDiscard())) onBack();
+  async function leaveStep(navigateAway) {
+    if (form.values.name === '' || (await confirmDiscard())) navigateAway();
   }
 
   return (
@@ -44,7 +52,7 @@ export default function ClientStep({ file, plan, clientName, onSubmit, onBack })
       title="Import"
       file={file}
       footer={<Button label="Continue" onPress={form.submitForm} />}
-      onBack={leaveStep}
+      onBack={() => leaveStep(onBack)}
     >
       <QuestionOptions
         label="Client"
@@ -61,6 +69,13 @@ export default function ClientStep({ file, plan, clientName, onSubmit, onBack })
         onChange={(name) => form.updateValues({ selectedName: undefined, name })}
         onSubmitEditing={form.submitForm}
       />
+      {!hasClientColumn && (
+        <Button
+          label="Take the client from a column"
+          variant="text"
+          onPress={() => leaveStep(onEditColumns)}
+        />
+      )}
     </StepScreen>
   );
 }

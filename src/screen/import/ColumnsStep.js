@@ -4,6 +4,7 @@ import Button from 'component/button/Button';
 import Badge from 'component/card/Badge';
 import Notice from 'component/card/Notice';
 import OptionDialog from 'component/dialog/OptionDialog';
+import Icon from 'component/icon/Icon';
 import Section from 'component/layout/Section';
 import Row from 'component/row/Row';
 import RowGroup from 'component/row/RowGroup';
@@ -13,6 +14,7 @@ import {
   getColumnsError,
   listSampleValues,
 } from 'domain/import/columns';
+import useColors from 'hooks/useColors';
 import useDiscardConfirmation from 'hooks/useDiscardConfirmation';
 import { joinDetails } from 'utils/text';
 
@@ -21,6 +23,7 @@ import StepScreen from './StepScreen';
 
 /** Lists the file's columns with sample values, and lets the user assign a field to each. */
 export default function ColumnsStep({ file, initialColumns, onSubmit, onBack }) {
+  const colors = useColors();
   const confirmDiscard = useDiscardConfirmation();
   const [columns, setColumns] = useState(initialColumns);
   const [editedColumn, setEditedColumn] = useState(null);
@@ -55,24 +58,19 @@ export default function ColumnsStep({ file, initialColumns, onSubmit, onBack }) 
             isOutlined={!column.field}
           />
         }
+        accessory={<Icon name="chevron-forward" size={18} color={colors.secondary} />}
         onPress={() => setEditedColumn(column)}
       />
     );
   }
 
   const footer = (
-    <>
-      <Notice tone="warning" message={columnsError} />
-      <Button
-        label="Continue"
-        isDisabled={Boolean(columnsError)}
-        onPress={() => onSubmit(columns)}
-      />
-    </>
+    <Button label="Continue" isDisabled={Boolean(columnsError)} onPress={() => onSubmit(columns)} />
   );
 
   return (
     <StepScreen title="Columns" file={file} footer={footer} onBack={leaveStep}>
+      <Notice tone="warning" message={columnsError} />
       <Section title="Tap a column to say what it holds" isMinor>
         <RowGroup>{fileColumns.map(renderColumn)}</RowGroup>
       </Section>

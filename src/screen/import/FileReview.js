@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
-import Card from 'component/card/Card';
 import Notice from 'component/card/Notice';
+import EmptyState from 'component/layout/EmptyState';
 import Progress from 'component/layout/Progress';
 import { useFormatter } from 'context/FormatterContext';
 
@@ -13,7 +13,15 @@ import StepScreen from './StepScreen';
 import useImportPlan from './useImportPlan';
 
 /** Asks what the file cannot settle, one question at a time, and then shows the review. */
-export default function FileReview({ file, columns, answers, onAnswer, onBack, ...reviewProps }) {
+export default function FileReview({
+  file,
+  columns,
+  answers,
+  onAnswer,
+  onEditColumns,
+  onImported,
+  onBack,
+}) {
   const formatter = useFormatter();
   const { parsedFile, plan, progress, errorMessage } = useImportPlan(file.table, columns, answers);
   const [isEditingClient, setIsEditingClient] = useState(false);
@@ -32,6 +40,7 @@ export default function FileReview({ file, columns, answers, onAnswer, onBack, .
         key={openQuestion.label}
         file={file}
         question={openQuestion}
+        onEditColumns={onEditColumns}
         onAnswer={onAnswer}
         onBack={onBack}
       />
@@ -42,12 +51,16 @@ export default function FileReview({ file, columns, answers, onAnswer, onBack, .
       <StepScreen title="Review" file={file} onBack={onBack}>
         <Notice message={errorMessage} />
         {!errorMessage && (
-          <Card>
+          <EmptyState
+            icon="document-text"
+            title={`Reading ${formatter.formatCount(file.table.rows.length, 'row')}`}
+            message="Nothing is saved until you confirm."
+          >
             <Progress
               label={parsedFile ? 'Finding what is new' : 'Checking the rows'}
               fraction={progress ?? 0}
             />
-          </Card>
+          </EmptyState>
         )}
       </StepScreen>
     );
@@ -59,6 +72,8 @@ export default function FileReview({ file, columns, answers, onAnswer, onBack, .
         plan={plan}
         clientName={answers.clientName}
         onSubmit={submitClientName}
+        hasClientColumn={'client' in columns}
+        onEditColumns={onEditColumns}
         onBack={isEditingClient ? () => setIsEditingClient(false) : onBack}
       />
     );
@@ -74,7 +89,8 @@ export default function FileReview({ file, columns, answers, onAnswer, onBack, .
       onAnswer={onAnswer}
       onEditClient={() => setIsEditingClient(true)}
       onBack={onBack}
-      {...reviewProps}
+      onEditColumns={onEditColumns}
+      onImported={onImported}
     />
   );
 }

@@ -59,19 +59,18 @@ export default function FileStep({ onFileParsed }) {
     isRunning && progress !== null ? (
       <Progress label="Reading the file" fraction={progress} />
     ) : (
-      <>
-        <Notice message={errorMessage} />
-        <Button
-          label="Choose a CSV file"
-          icon="document-text"
-          isBusy={isRunning}
-          onPress={openFile}
-        />
-      </>
+      <Button
+        label="Choose a CSV file"
+        icon="document-text"
+        isBusy={isRunning}
+        onPress={openFile}
+      />
     );
 
   return (
-    <Screen title="Import" footer={footer}>
+    // The key scrolls the screen back to the top, where a refusal is shown.
+    <Screen key={errorMessage} title="Import" footer={footer}>
+      <Notice message={errorMessage} />
       <EmptyState
         icon="download"
         title="Bring your history"

@@ -12,19 +12,32 @@ import { joinDetails } from 'utils/text';
 
 import CountRow from './CountRow';
 
+// More than fit in a row's two lines.
+const SUMMARY_ITEM_COUNT = 10;
+
+const summarizeNames = (records) =>
+  joinDetails(...records.slice(0, SUMMARY_ITEM_COUNT).map(({ name }) => name));
+const summarizeSkippedRows = (rows) =>
+  rows
+    .slice(0, SUMMARY_ITEM_COUNT)
+    .map(({ rowNumber, skipReason }) => `Row ${rowNumber}: ${skipReason}`)
+    .join('\n');
 const describeRecord = ({ name }) => ({ title: name });
 const describeSkippedRow = ({ rowNumber, skipReason }) => ({
   title: `Row ${rowNumber}`,
   subtitle: skipReason,
 });
 
-function getEmptyStateProps({ duplicates }) {
+function getEmptyStateProps({ duplicates, skippedRows }) {
   if (duplicates.length > 0) {
     return {
       icon: 'checkmark-done',
       tone: 'success',
       title: 'Nothing new to import',
-      message: 'You already have the entries in this file.',
+      message:
+        skippedRows.length > 0
+          ? 'Apart from the skipped rows, you already have these entries.'
+          : 'You already have these entries.',
     };
   }
   return {
@@ -48,6 +61,7 @@ export default function PlanSummary({ plan }) {
   const lists = [
     {
       title: 'New clients',
+      summary: summarizeNames(plan.newClients),
       icon: 'person-add',
       tone: 'info',
       items: plan.newClients,
@@ -55,6 +69,7 @@ export default function PlanSummary({ plan }) {
     },
     {
       title: 'New projects',
+      summary: summarizeNames(plan.newProjects),
       icon: 'folder-open',
       tone: 'primary',
       items: plan.newProjects,
@@ -70,6 +85,7 @@ export default function PlanSummary({ plan }) {
     },
     {
       title: 'Skipped rows',
+      summary: summarizeSkippedRows(plan.skippedRows),
       icon: 'warning',
       tone: 'warning',
       items: plan.skippedRows,

@@ -6,7 +6,7 @@ import QuestionOptions from './QuestionOptions';
 import StepScreen from './StepScreen';
 
 /** Asks one Question that has no default answer. */
-export default function QuestionStep({ file, question, onAnswer, onBack }) {
+export default function QuestionStep({ file, question, onAnswer, onEditColumns, onBack }) {
   const [value, setValue] = useState(undefined);
 
   const footer = (
@@ -20,6 +20,7 @@ export default function QuestionStep({ file, question, onAnswer, onBack }) {
   return (
     <StepScreen title="Import" file={file} footer={footer} onBack={onBack}>
       <QuestionOptions {...question} value={value} onChange={setValue} />
+      <Button label="Check the columns" variant="text" onPress={onEditColumns} />
     </StepScreen>
   );
 }
