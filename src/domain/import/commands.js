@@ -1,4 +1,4 @@
-import { forEachInBatches } from 'utils/batches';
+import { forEachInBatches, splitProgress } from 'utils/batches';
 import { AppError } from 'utils/errors';
 
 import { buildActivity } from '../activities';
@@ -6,7 +6,6 @@ import { listAllActivities } from '../activityLog';
 import { activitySchema, validateRecord } from '../schemas';
 import { buildTiming } from '../timing';
 import { planImport } from './plan';
-import { splitProgress } from './progress';
 import { isFileSettled } from './questions';
 
 function buildImportedActivity(settings, addition, context) {

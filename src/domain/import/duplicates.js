@@ -1,4 +1,4 @@
-import { forEachInBatches } from 'utils/batches';
+import { forEachInBatches, splitProgress } from 'utils/batches';
 import { addCalendarDays } from 'utils/calendar';
 import { indexById } from 'utils/collections';
 import { normalizeName } from 'utils/names';
@@ -6,10 +6,12 @@ import { normalizeName } from 'utils/names';
 import { filterDays } from '../activityFilter';
 import { flattenDays } from '../activityLog';
 import { getClientName } from '../clients';
+import { parseText } from './cells/text';
 import { memoize } from './memoize';
-import { splitProgress } from './progress';
 
 const MS_PER_MINUTE = 60_000;
+// In a CSV these can't be told from a formula guard or a placeholder, so they are not compared.
+const NOTE_PREFIX = /^[\s'-]+/;
 
 const hasStart = ({ start }) => start !== null;
 const hasClient = ({ client }) => client !== '';
@@ -53,6 +55,7 @@ function createFingerprinters(data, isUtc) {
 
   function fingerprintEntry(entry) {
     const { startMs, utcOffsetMinutes } = entry;
+    const note = entry.note.replace(NOTE_PREFIX, '');
     // A time is compared as the file writes it, so the phone's current zone has no effect.
     const offsetMinutes = isUtc ? 0 : utcOffsetMinutes;
     return {
@@ -61,7 +64,7 @@ function createFingerprinters(data, isUtc) {
       localDate: entry.localDate,
       durationSec: entry.durationSec,
       client: normalizeText(entry.clientName),
-      text: `${normalizeText(entry.projectName)}\n${normalizeText(entry.note)}`.trim(),
+      text: `${normalizeText(entry.projectName)}\n${normalizeText(note)}`.trim(),
       isMatched: false,
     };
   }
@@ -69,6 +72,7 @@ function createFingerprinters(data, isUtc) {
   function fingerprintActivity(activity) {
     return fingerprintEntry({
       ...activity,
+      note: parseText(activity.note),
       startMs: Date.parse(activity.startedAt),
       clientName: getClientName(clientsById.get(activity.clientId)),
       projectName: projectsById.get(activity.projectId)?.name ?? '',

@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 
-import { forEachInBatches } from 'utils/batches';
+import { forEachInBatches, splitProgress } from 'utils/batches';
 import { normalizeName } from 'utils/names';
 
 import { activitySchema, clientSchema, projectSchema } from '../schemas';
@@ -11,7 +11,6 @@ import { normalizeValue, parseName, parseText } from './cells/text';
 import { createCellReader, getHeaderSuffix, isOffscopeHeader } from './columns';
 import { detectFormats } from './formats';
 import { memoize } from './memoize';
-import { splitProgress } from './progress';
 import { createTimingReader } from './rowTiming';
 import { describeUnreadableCell, SKIP_REASONS } from './skipReasons';
 import { hasExtraCells } from './table';

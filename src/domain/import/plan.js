@@ -1,8 +1,7 @@
-import { forEachInBatches } from 'utils/batches';
+import { forEachInBatches, splitProgress } from 'utils/batches';
 
 import { createClientDirectory } from './clientDirectory';
 import { findDuplicates } from './duplicates';
-import { splitProgress } from './progress';
 import {
   getCurrencyAction,
   getGroupWorkClass,

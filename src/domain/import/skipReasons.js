@@ -1,10 +1,5 @@
 import { MAX_NAME_LENGTH } from 'constants/limits';
 
-const MAX_QUOTED_LENGTH = 40;
-
-const quoteText = (text) =>
-  text.length > MAX_QUOTED_LENGTH ? `“${text.slice(0, MAX_QUOTED_LENGTH)}…”` : `“${text}”`;
-
 /** Why a row is not imported, as the review words it. */
 export const SKIP_REASONS = {
   extraCells: 'More cells than there are columns',
@@ -23,5 +18,5 @@ export const SKIP_REASONS = {
 
 /** Returns the skip reason for a cell that cannot be parsed as `fieldLabel`. */
 export function describeUnreadableCell(fieldLabel, text) {
-  return `Can’t read the ${fieldLabel} ${quoteText(text)}`;
+  return `Can’t read the ${fieldLabel} “${text}”`;
 }

@@ -10,6 +10,7 @@ const DELIMITERS = [',', ';', '\t', '|'];
 const SPACED_DELIMITERS = [', ', '; '];
 const HEADER_SEARCH_ROW_COUNT = 50;
 const CHUNK_LENGTH = 64 * 1024;
+const MAX_ROW_LENGTH = 1_000_000;
 const MAX_COLUMN_COUNT = 500;
 // JSON, XML or HTML, PDF, and the NUL bytes of binary files and UTF-16 all decode as UTF-8.
 const OTHER_FORMAT_SIGNATURE = /^\s*(\[?\s*\{|<|%PDF|[^]{0,8}\0)/;
@@ -75,18 +76,21 @@ function detectLayout(text) {
 /** Calls `visitRow(cells, rowNumber)` for each row, and yields to the event loop between chunks. */
 function parseInChunks(text, { delimiter, newline }, visitRow, onProgress) {
   let rowCount = 0;
+  let chunkCount = 0;
 
   function visitChunk({ data, errors, meta }) {
     // An error past the last row belongs to a partial row, which the next chunk parses again.
     const quoteError = errors.find((error) => error.row < data.length);
-    if (quoteError) {
-      const rowNumber = rowCount + quoteError.row + 1;
-      throw new AppError(`${quoteError.code} in row ${rowNumber}`, {
+    const isQuoteUnclosed = chunkCount * CHUNK_LENGTH - meta.cursor > MAX_ROW_LENGTH;
+    if (quoteError || isQuoteUnclosed) {
+      const rowNumber = rowCount + (quoteError?.row ?? data.length) + 1;
+      throw new AppError(`Malformed quoted cell in row ${rowNumber}`, {
         userMessage: `Row ${rowNumber} has a quotation mark out of place, so the rows after it can’t be read. Correct it or export the file again.`,
       });
     }
     data.forEach((cells, index) => visitRow(cells, rowCount + index + 1));
     rowCount += data.length;
+    chunkCount += 1;
     onProgress?.(meta.cursor / text.length);
   }
 

@@ -48,6 +48,7 @@ export default function FileImport({ file, onClose }) {
       onAnswer={(newAnswers) => setAnswers({ ...answers, ...newAnswers })}
       onEditColumns={() => setIsEditingColumns(true)}
       onImported={setChange}
+      onClose={onClose}
       onBack={closeFile}
     />
   );

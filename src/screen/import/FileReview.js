@@ -20,6 +20,7 @@ export default function FileReview({
   onAnswer,
   onEditColumns,
   onImported,
+  onClose,
   onBack,
 }) {
   const formatter = useFormatter();
@@ -91,6 +92,7 @@ export default function FileReview({
       onBack={onBack}
       onEditColumns={onEditColumns}
       onImported={onImported}
+      onClose={onClose}
     />
   );
 }

@@ -3,9 +3,9 @@ import Notice from 'component/card/Notice';
 import Progress from 'component/layout/Progress';
 import { useFormatter } from 'context/FormatterContext';
 import { importEntries } from 'domain/import/commands';
-import { splitProgress } from 'domain/import/progress';
 import useAsyncAction from 'hooks/useAsyncAction';
 import useCommand from 'hooks/useCommand';
+import { splitProgress } from 'utils/batches';
 
 import ChoicesSection from './ChoicesSection';
 import PlanSummary from './PlanSummary';
@@ -21,6 +21,7 @@ export default function ReviewStep({
   planProgress,
   answers,
   onImported,
+  onClose,
   onBack,
   ...choiceProps
 }) {
@@ -44,7 +45,8 @@ export default function ReviewStep({
       return <Progress label="Importing. Keep Offscope open." fraction={importProgress} />;
     if (planProgress !== null)
       return <Progress label="Updating the review" fraction={planProgress} />;
-    if (plan.additions.length === 0) return <Button label="Choose another file" onPress={onBack} />;
+    if (plan.additions.length === 0)
+      return <Button label="Choose another file" onPress={onClose} />;
     return (
       <>
         <Notice message={errorMessage} />

@@ -56,6 +56,13 @@ test('yields to the event loop before a long file is parsed', async () => {
   expect(fractions.at(-1)).toBe(1);
 });
 
+test('rejects an unclosed quote without parsing the rest of a long file', async () => {
+  const onProgress = jest.fn();
+  const text = `Date,Note\n2026-03-02,"${'unclosed\n'.repeat(1_000_000)}`;
+  await expect(parseTable(text, onProgress)).rejects.toThrow('row 2');
+  expect(onProgress.mock.calls.length).toBeLessThan(20);
+});
+
 test('accepts exactly the maximum row count', async () => {
   expect((await parseTable(createCsv(MAX_IMPORT_ROWS))).rows).toHaveLength(MAX_IMPORT_ROWS);
 });

@@ -25,18 +25,24 @@ const MIN_YEAR = 1970;
 
 export const DATE_ORDERS = ['dayFirst', 'monthFirst'];
 
+// The last name is the month, since a leading weekday can look like one ("mar" for martes).
+function findMonth(text) {
+  const names = toKeyword(text).match(/[a-z]+/g) ?? [];
+  return MONTH_BY_NAME.get(names.findLast((name) => MONTH_BY_NAME.has(name)));
+}
+
 /** Returns the [year, month, day] digit strings of a date, or null. */
 function splitDate(text, dateOrder) {
   const numbers = COMPACT_PATTERN.exec(text)?.slice(1) ?? text.match(/\d+/g) ?? [];
   const [first, second, third] = numbers;
   if (numbers.length === 3) {
+    // Neither "10:05:12" nor "2-3 march 2026" is a numeric date.
+    if (text.includes(':') || findMonth(text.slice(text.indexOf(first)))) return null;
     if (first.length === 4) return numbers;
     return dateOrder === 'dayFirst' ? [third, second, first] : [third, first, second];
   }
   if (numbers.length !== 2) return null;
-  // The last name is the month, since a leading weekday can look like one ("mar" for martes).
-  const names = toKeyword(text).match(/[a-z]+/g) ?? [];
-  const month = MONTH_BY_NAME.get(names.findLast((name) => MONTH_BY_NAME.has(name)));
+  const month = findMonth(text);
   if (!month) return null;
   return first.length === 4 ? [first, month, second] : [second, month, first];
 }

@@ -2,6 +2,8 @@ const EMPTY_PLACEHOLDER = /^([-–—]|\((no|without) (client|project|task|descr
 // Offscope writes "'" before a character that starts a formula, and Kimai writes "' ".
 const FORMULA_GUARD = /^'\s?(?=[=+\-@\t\r\n])/;
 const CONTROL_CHARACTERS = /[\0-\x08\x0b\x0c\x0e-\x1f]/g;
+// No date, time or number is this long. The limit bounds pattern matching and skip reasons.
+const MAX_VALUE_LENGTH = 60;
 
 /** Returns a text cell without padding or formula guard, or '' for a placeholder such as "-". */
 export function parseText(cell) {
@@ -18,5 +20,6 @@ export function parseName(cell) {
 /** Prepares a date, time or number cell for parsing: lowercase, with ASCII digits and spaces. */
 export function normalizeValue(cell) {
   const text = parseText(cell).normalize('NFKC').toLowerCase();
+  if (text.length > MAX_VALUE_LENGTH) return `${text.slice(0, MAX_VALUE_LENGTH)}…`;
   return text === 'n/a' ? '' : text;
 }
