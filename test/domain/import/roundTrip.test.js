@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { listAllActivities } from 'domain/activityLog';
 import { buildCsv } from 'domain/export/csv';
