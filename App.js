@@ -9,11 +9,14 @@ import { DARK_THEME, LIGHT_THEME } from 'constants/paperThemes';
 import { DatabaseProvider } from 'context/DatabaseContext';
 import { FeedbackProvider } from 'context/FeedbackContext';
 import { FormatterProvider } from 'context/FormatterContext';
+import { LockBackoffProvider } from 'context/LockBackoffContext';
+import { LockProvider } from 'context/LockContext';
 import { ServicesProvider } from 'context/ServicesContext';
 import { TodayProvider } from 'context/TodayContext';
 import AppNavigator from 'navigation/AppNavigator';
 import ErrorBoundary from 'screen/app/ErrorBoundary';
 import StartupGate from 'screen/app/StartupGate';
+import LockGate from 'screen/lock/LockGate';
 
 /** The whole app. `services` holds everything that touches the device; see docs/architecture.md. */
 export default function App({ services }) {
@@ -38,14 +41,20 @@ function LoadedApp() {
   return (
     <TodayProvider>
       <FormatterProvider>
-        <FeedbackProvider>
-          <ErrorBoundary>
-            <DialogHost>
-              <AppNavigator />
-              <FeedbackHost />
-            </DialogHost>
-          </ErrorBoundary>
-        </FeedbackProvider>
+        <LockProvider>
+          <LockBackoffProvider>
+            <LockGate>
+              <FeedbackProvider>
+                <ErrorBoundary>
+                  <DialogHost>
+                    <AppNavigator />
+                    <FeedbackHost />
+                  </DialogHost>
+                </ErrorBoundary>
+              </FeedbackProvider>
+            </LockGate>
+          </LockBackoffProvider>
+        </LockProvider>
       </FormatterProvider>
     </TodayProvider>
   );

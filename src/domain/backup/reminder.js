@@ -1,6 +1,7 @@
 import { addCalendarDays, getLocalDate } from 'utils/calendar';
 
 import { countActivities } from '../activityLog';
+import { updateSettings } from '../settings';
 
 const MIN_ACTIVITY_COUNT = 20;
 const REMINDER_INTERVAL_DAYS = 30;
@@ -17,4 +18,9 @@ export function isBackupReminderDue({ settings, activityLog }, today) {
     !isRecent(settings.backupReminderDismissedAt) &&
     countActivities(activityLog.days) >= MIN_ACTIVITY_COUNT
   );
+}
+
+/** Command: hides the reminder for the next 30 days. */
+export function dismissBackupReminder(data, input, { now }) {
+  return updateSettings(data, { backupReminderDismissedAt: now.toISOString() });
 }

@@ -9,6 +9,7 @@ import { getAssignmentNames } from 'domain/assignment';
 import { buildHomeFigures } from 'domain/homeFigures';
 import { findRunningTimer, listTimerSuggestions } from 'domain/timer';
 import useData from 'hooks/useData';
+import BackupReminder from 'screen/backup/BackupReminder';
 
 import BrandBar from './BrandBar';
 import DamageWarning from './DamageWarning';
@@ -45,6 +46,7 @@ export default function HomeScreen() {
       <RatePrompt />
       <HomeNotices awaitingSum={awaitingSum} />
       <Shortcuts />
+      <BackupReminder />
       {recentActivities.length > 0 ? (
         <RecentWork
           activities={recentActivities}

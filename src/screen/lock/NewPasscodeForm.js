@@ -1,0 +1,45 @@
+import { useState } from 'react';
+
+import { MAX_PASSCODE_LENGTH, MIN_PASSCODE_LENGTH } from 'domain/lock';
+
+import PasscodeForm from './PasscodeForm';
+
+const LENGTH_HINT = `Enter ${MIN_PASSCODE_LENGTH} to ${MAX_PASSCODE_LENGTH} digits for your new passcode.`;
+const MISMATCH_MESSAGE = 'The passcodes did not match. Start again.';
+
+/** Asks for a new passcode twice, and calls `onConfirmed(passcode)` if both entries match. */
+export default function NewPasscodeForm({ action, onConfirmed }) {
+  const [firstEntry, setFirstEntry] = useState(null);
+  const [hasMismatch, setHasMismatch] = useState(false);
+
+  function submitFirstEntry(passcode) {
+    setFirstEntry(passcode);
+    return true;
+  }
+
+  async function submitSecondEntry(passcode) {
+    if (passcode !== firstEntry) {
+      setFirstEntry(null);
+      setHasMismatch(true);
+      return false;
+    }
+    await onConfirmed(passcode);
+    return true;
+  }
+
+  return firstEntry === null ? (
+    <PasscodeForm
+      title="Choose a passcode"
+      message={hasMismatch ? MISMATCH_MESSAGE : LENGTH_HINT}
+      action={action}
+      onSubmit={submitFirstEntry}
+    />
+  ) : (
+    <PasscodeForm
+      title="Confirm your passcode"
+      message="Enter the same digits again."
+      action={action}
+      onSubmit={submitSecondEntry}
+    />
+  );
+}
