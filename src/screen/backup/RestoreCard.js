@@ -4,11 +4,11 @@ import Progress from 'component/layout/Progress';
 import { MAX_BACKUP_BYTES } from 'constants/limits';
 import { parseBackup } from 'domain/backup/parseBackup';
 import { planRestore } from 'domain/backup/restore';
-import { splitProgress } from 'domain/import/progress';
 import useAsyncAction from 'hooks/useAsyncAction';
 import useData from 'hooks/useData';
 import useFilePicker from 'hooks/useFilePicker';
 import useProgress from 'screen/import/useProgress';
+import { splitProgress } from 'utils/batches';
 
 import ActionCard from './ActionCard';
 
