@@ -3,9 +3,16 @@ import { compareStrings, findById } from 'utils/collections';
 import { AppError } from 'utils/errors';
 
 import { createRecordMetadata, reviseRecord } from './changes';
+import { buildReport } from './report/buildReport';
 import { calculateFilteredTotals, mergeTotals } from './totals';
 
 export const AUDIT_DAY_COUNT = 7;
+export const WORKING_WEEK_COUNT = 48;
+
+/** Returns the last day of an audit that starts on `startDate`. */
+export function getAuditEndDate(startDate) {
+  return addCalendarDays(startDate, AUDIT_DAY_COUNT - 1);
+}
 
 /** Returns an audit's state on `today`. It completes by the calendar, whatever is stored. */
 export function getAuditState(audit, today) {
@@ -53,6 +60,34 @@ export function getAuditProgress(data, audit, today) {
   };
 }
 
+/** Returns the DateRange that an audit covers. A cancelled audit ends on the day of cancelling. */
+export function getAuditRange({ startDate, endDate, state, updatedAt }) {
+  if (state !== 'cancelled') return { startDate, endDate };
+  const cancelDate = getLocalDate(new Date(updatedAt));
+  // The median clamps cancelDate, which a change of clock or zone can put outside the audit.
+  return { startDate, endDate: [startDate, cancelDate, endDate].sort()[1] };
+}
+
+/**
+ * @param {import('./changes').AppData} data
+ * @param {object} audit A completed or cancelled audit.
+ * @param {string} today
+ * @returns {import('./report/buildReport').Report & {
+ *   projection: ?{ durationSec: number, valueCents: number },
+ * }} `projection` is the unpaid work times WORKING_WEEK_COUNT. It is null without unpaid work, and
+ *   for a cancelled audit, which is not a full week.
+ */
+export function buildAuditSummary(data, audit, today) {
+  const report = buildReport(data, { range: getAuditRange(audit), today });
+  const { count, durationSec, valueCents } = report.totals.unpaid;
+  if (audit.state === 'cancelled' || count === 0) return { ...report, projection: null };
+  const projection = {
+    durationSec: durationSec * WORKING_WEEK_COUNT,
+    valueCents: valueCents * WORKING_WEEK_COUNT,
+  };
+  return { ...report, projection };
+}
+
 /** Command: starts an audit whose first day is today. */
 export function startAudit(data, input, context) {
   const today = getLocalDate(context.now);
@@ -65,7 +100,7 @@ export function startAudit(data, input, context) {
   const audit = {
     ...createRecordMetadata(context),
     startDate: today,
-    endDate: addCalendarDays(today, AUDIT_DAY_COUNT - 1),
+    endDate: getAuditEndDate(today),
     state: 'active',
     isSummarySeen: false,
   };

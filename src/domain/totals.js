@@ -1,4 +1,4 @@
-import { WORK_CLASS_BY_VALUE, WORK_CLASSES } from 'constants/workClasses';
+import { AWAITING_CLASSES, WORK_CLASS } from 'constants/workClasses';
 
 import { filterDays } from './activityFilter';
 import { flattenDays } from './activityLog';
@@ -16,24 +16,29 @@ import { calculateValueCents } from './valuation';
  * @property {Sum} goodwill
  * @property {Sum} awaiting Awaiting approval and unclassified together.
  * @property {Sum} internal
+ *
+ * @typedef {Sum[]} Accumulator Mutable sums in the order of SUM_KEYS.
  */
 
+const SUM_KEYS = ['unpaid', 'billable', 'included', 'goodwill', 'awaiting', 'internal'];
+const SUM_INDEX_BY_CLASS = new Map(
+  SUM_KEYS.flatMap((key, index) => listSummedClasses(key).map((value) => [value, index])),
+);
+
+/** Returns the workClass values that one class key of Totals sums, for an ActivityFilter. */
+export function listSummedClasses(key) {
+  return key === 'awaiting' ? AWAITING_CLASSES : [WORK_CLASS[key]];
+}
+
 /**
- * The aggregation behind every figure that the app shows or exports.
  * @param {object[]} activities Counted activities.
  * @param {number} roundingMinutes
  * @returns {Totals}
  */
 export function calculateTotals(activities, roundingMinutes) {
-  const totals = createEmptyTotals();
-  activities.forEach((activity) => {
-    const sum = totals[WORK_CLASS_BY_VALUE.get(activity.workClass).key];
-    sum.count += 1;
-    sum.durationSec += activity.durationSec;
-    sum.valueCents += calculateValueCents(activity, roundingMinutes);
-  });
-  WORK_CLASSES.forEach(({ key }) => addSum(totals.all, totals[key]));
-  return totals;
+  const accumulators = [createAccumulator()];
+  activities.forEach((activity) => accumulateActivity(accumulators, activity, roundingMinutes));
+  return convertToTotals(accumulators[0]);
 }
 
 /**
@@ -56,23 +61,41 @@ export function sumDurations(days) {
  * @returns {Totals}
  */
 export function mergeTotals(totalsList) {
-  const mergedTotals = createEmptyTotals();
-  for (const [key, sum] of Object.entries(mergedTotals)) {
-    totalsList.forEach((totals) => addSum(sum, totals[key]));
-  }
-  return mergedTotals;
+  const accumulator = createAccumulator();
+  SUM_KEYS.forEach((key, index) => {
+    totalsList.forEach((totals) => addSum(accumulator[index], totals[key]));
+  });
+  return convertToTotals(accumulator);
 }
 
-function createEmptyTotals() {
-  return {
-    all: createEmptySum(),
-    unpaid: createEmptySum(),
-    billable: createEmptySum(),
-    included: createEmptySum(),
-    goodwill: createEmptySum(),
-    awaiting: createEmptySum(),
-    internal: createEmptySum(),
-  };
+/** Returns an empty Accumulator. */
+export function createAccumulator() {
+  return SUM_KEYS.map(createEmptySum);
+}
+
+/**
+ * The aggregation behind every figure that the app shows or exports. It values a counted activity
+ * once and adds it to each Accumulator.
+ */
+export function accumulateActivity(accumulators, activity, roundingMinutes) {
+  const { workClass, durationSec } = activity;
+  const sumIndex = SUM_INDEX_BY_CLASS.get(workClass);
+  const valueCents = calculateValueCents(activity, roundingMinutes);
+  // Indexed, because without a JIT each for...of allocates an iterator.
+  for (let index = 0; index < accumulators.length; index += 1) {
+    const sum = accumulators[index][sumIndex];
+    sum.count += 1;
+    sum.durationSec += durationSec;
+    sum.valueCents += valueCents;
+  }
+}
+
+/** Returns the Totals of a complete Accumulator. */
+export function convertToTotals(accumulator) {
+  const [unpaid, billable, included, goodwill, awaiting, internal] = accumulator;
+  const all = createEmptySum();
+  accumulator.forEach((sum) => addSum(all, sum));
+  return { all, unpaid, billable, included, goodwill, awaiting, internal };
 }
 
 function createEmptySum() {

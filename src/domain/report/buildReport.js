@@ -1,10 +1,15 @@
 import { indexById } from 'utils/collections';
 
 import { filterDays } from '../activityFilter';
-import { flattenDays } from '../activityLog';
 import { calculateEffectiveRate } from '../effectiveRate';
-import { listMonthRows, listWeekRows } from './calendarRows';
-import { listCategoryRows, listClientRows, listProjectRows, listRepeatedRows } from './groupRows';
+import { aggregateSegments } from './aggregateSegments';
+import { listMonthRows, listWeekRows, splitIntoSegments } from './calendarRows';
+import {
+  listAccumulatedCategoryRows,
+  listClientRows,
+  listProjectRows,
+  listRepeatedRows,
+} from './groupRows';
 import { mergeRowTotals } from './rows';
 
 /**
@@ -29,11 +34,14 @@ import { mergeRowTotals } from './rows';
  * @returns {Report}
  */
 export function buildReport(data, { range, clientId, today }) {
-  const { activityLog, settings } = data;
+  const { weekStart, roundingMinutes } = data.settings;
   const filter = { range, clientId };
-  const days = filterDays(activityLog, filter);
-  const activities = flattenDays(days);
-  const projectRows = listProjectRows(activities, filter, settings);
+  const days = filterDays(data.activityLog, filter);
+  const aggregates = aggregateSegments(
+    splitIntoSegments(days, { range, weekStart, today }),
+    roundingMinutes,
+  );
+  const projectRows = listProjectRows(aggregates.projects, filter);
   const clientRows = listClientRows(projectRows, filter);
 
   return {
@@ -43,11 +51,11 @@ export function buildReport(data, { range, clientId, today }) {
     groups: {
       client: clientRows,
       project: projectRows,
-      month: listMonthRows(days, filter, settings),
-      category: listCategoryRows(activities, filter, settings),
+      month: listMonthRows(aggregates.segments, filter),
+      category: listAccumulatedCategoryRows(aggregates.byCategory, filter),
     },
-    weeks: listWeekRows(days, filter, settings, today),
-    repeated: listRepeatedRows(activities, filter, settings),
+    weeks: listWeekRows(aggregates.segments, filter),
+    repeated: listRepeatedRows(aggregates.unpaidByClient, filter),
   };
 }
 
@@ -63,7 +71,8 @@ function calculatePeriodRate({ activityLog, projects }, filter, projectRows) {
   );
 }
 
-function hasWorkOutsideRange(activityLog, { range, clientId }) {
+/** Returns whether the client, or any client if `clientId` is undefined, has work outside `range`. */
+export function hasWorkOutsideRange(activityLog, { range, clientId }) {
   const isMatch = (activity) => clientId === undefined || activity.clientId === clientId;
   return activityLog.days.some(
     ({ date, activities }) =>

@@ -1,46 +1,71 @@
-import { addCalendarDays, getMonthRange, getWeekRange } from 'utils/calendar';
+import { addDays } from 'date-fns/addDays';
+import { eachWeekOfInterval } from 'date-fns/eachWeekOfInterval';
+import { parseISO } from 'date-fns/parseISO';
+
+import { getLocalDate, getMonthRange } from 'utils/calendar';
 import { groupByKey } from 'utils/collections';
 
-import { flattenDays } from '../activityLog';
-import { calculateTotals } from '../totals';
+import { intersectRanges } from './periods';
+import { mergeRowTotals } from './rows';
 
-/** Returns a ReportRow for each month of the ActivityDays that match `filter`, newest first. */
-export function listMonthRows(days, filter, settings) {
-  const daysByMonth = groupByKey(days, ({ date }) => date.slice(0, 7));
-  return Array.from(daysByMonth.values(), (monthDays) => ({
-    kind: 'month',
-    ...buildRangeRow(getMonthRange(monthDays[0].date), monthDays, filter, settings),
-  })).reverse();
-}
+/**
+ * The ActivityDays that share a week and a month, so that both can be merged from segments.
+ * @typedef {object} Segment
+ * @property {import('utils/calendar').DateRange} week One object for all segments of that week.
+ * @property {?string} month 'YYYY-MM', or null for the only segment of a week without activities.
+ * @property {import('../activityLog').ActivityDay[]} days
+ */
 
-/** Returns a ReportRow for each week of `filter.range` up to `today`, oldest first. */
-export function listWeekRows(days, filter, settings, today) {
+/** Returns the Segments of every week in `range` up to `today`, for the ActivityDays in `range`. */
+export function splitIntoSegments(days, { range, weekStart, today }) {
   // After travel westward, an activity can be dated later than today.
-  const latestDate = [today, days.at(-1)?.date ?? today].sort()[1];
-  const rows = [];
-  let week = getWeekRange(filter.range.startDate, settings.weekStart);
+  const latestDate = days.at(-1)?.date > today ? days.at(-1).date : today;
+  const elapsedRange = intersectRanges(range, { ...range, endDate: latestDate });
   let dayIndex = 0;
-  while (week.startDate <= filter.range.endDate && week.startDate <= latestDate) {
+
+  return listWeeks(elapsedRange, weekStart).flatMap((week) => {
     const firstDayIndex = dayIndex;
     while (dayIndex < days.length && days[dayIndex].date <= week.endDate) dayIndex += 1;
-    const weekDays = days.slice(firstDayIndex, dayIndex);
-    rows.push({ kind: 'week', ...buildRangeRow(week, weekDays, filter, settings) });
-    week = {
-      startDate: addCalendarDays(week.endDate, 1),
-      endDate: addCalendarDays(week.endDate, 7),
-    };
-  }
-  return rows;
+    if (dayIndex === firstDayIndex) return { week, month: null, days: [] };
+
+    const daysByMonth = groupByKey(days.slice(firstDayIndex, dayIndex), getMonthKey);
+    return Array.from(daysByMonth, ([month, monthDays]) => ({ week, month, days: monthDays }));
+  });
 }
 
-function buildRangeRow({ startDate, endDate }, days, filter, { roundingMinutes }) {
-  const range = {
-    startDate: startDate > filter.range.startDate ? startDate : filter.range.startDate,
-    endDate: endDate < filter.range.endDate ? endDate : filter.range.endDate,
-  };
+/** Merges Segments with `totals` into a ReportRow for each week, oldest first. */
+export function listWeekRows(segments, filter) {
+  const segmentsByWeek = groupByKey(segments, (segment) => segment.week);
+  return Array.from(segmentsByWeek, ([week, group]) => buildRow('week', week, group, filter));
+}
+
+/** Merges Segments with `totals` into a ReportRow for each month with activities, newest first. */
+export function listMonthRows(segments, filter) {
+  const segmentsByMonth = groupByKey(segments, (segment) => segment.month);
+  segmentsByMonth.delete(null);
+  return Array.from(segmentsByMonth, ([month, group]) =>
+    buildRow('month', getMonthRange(`${month}-01`), group, filter),
+  ).reverse();
+}
+
+function listWeeks({ startDate, endDate }, weekStart) {
+  if (endDate < startDate) return [];
+  const interval = { start: parseISO(startDate), end: parseISO(endDate) };
+  return eachWeekOfInterval(interval, { weekStartsOn: weekStart }).map((firstDay) => ({
+    startDate: getLocalDate(firstDay),
+    endDate: getLocalDate(addDays(firstDay, 6)),
+  }));
+}
+
+function getMonthKey({ date }) {
+  return date.slice(0, 7);
+}
+
+function buildRow(kind, range, segments, filter) {
   return {
-    key: startDate,
-    filter: { ...filter, range },
-    totals: calculateTotals(flattenDays(days), roundingMinutes),
+    kind,
+    key: range.startDate,
+    filter: { ...filter, range: intersectRanges(range, filter.range) },
+    totals: mergeRowTotals(segments),
   };
 }

@@ -1,59 +1,65 @@
 import { WORK_CLASS } from 'constants/workClasses';
 import { groupByKey } from 'utils/collections';
 
-import { calculateTotals } from '../totals';
+import { calculateTotals, convertToTotals } from '../totals';
 import { mergeRowTotals } from './rows';
 
 export const MIN_REPEAT_COUNT = 3;
 
-const getClientId = (activity) => activity.clientId;
-const getProjectId = (activity) => activity.projectId;
-const getCategory = (activity) => activity.category;
-
-/** Returns a ReportRow for each project, and one for each client's activities without a project. */
-export function listProjectRows(activities, filter, { roundingMinutes }) {
-  const rows = [...groupByKey(activities, getClientId)].flatMap(([clientId, clientActivities]) =>
-    Array.from(groupByKey(clientActivities, getProjectId), ([projectId, group]) => ({
+/** Returns a ReportRow for each ProjectAggregate. */
+export function listProjectRows(projectAggregates, { range }) {
+  return projectAggregates
+    .map(({ clientId, projectId, accumulator }) => ({
       kind: 'project',
-      key: `${clientId}/${projectId}`,
-      filter: { ...filter, clientId, projectId },
-      totals: calculateTotals(group, roundingMinutes),
-    })),
-  );
-  return rows.sort(compareUnpaidWork);
+      key: projectId ?? clientId,
+      filter: { range, clientId, projectId },
+      totals: convertToTotals(accumulator),
+    }))
+    .sort(compareUnpaidWork);
 }
 
 /** Merges the result of listProjectRows into a ReportRow for each client. */
-export function listClientRows(projectRows, filter) {
+export function listClientRows(projectRows, { range }) {
   const rowsByClient = groupByKey(projectRows, (row) => row.filter.clientId);
   return Array.from(rowsByClient, ([clientId, rows]) => ({
     kind: 'client',
     key: clientId,
-    filter: { ...filter, clientId },
+    filter: { range, clientId },
     totals: mergeRowTotals(rows),
   })).sort(compareUnpaidWork);
 }
 
-/** Returns a ReportRow for each category. */
+/** Returns a ReportRow for each category of the activities that match `filter`. */
 export function listCategoryRows(activities, filter, { roundingMinutes }) {
-  return Array.from(groupByKey(activities, getCategory), ([category, group]) => ({
-    kind: 'category',
-    key: category,
-    filter: { ...filter, category },
-    totals: calculateTotals(group, roundingMinutes),
-  })).sort(compareUnpaidWork);
+  const activitiesByCategory = groupByKey(activities, (activity) => activity.category);
+  return Array.from(activitiesByCategory, ([category, group]) =>
+    buildCategoryRow(category, calculateTotals(group, roundingMinutes), filter),
+  ).sort(compareUnpaidWork);
+}
+
+/** Like listCategoryRows, for a Map from category to Accumulator. */
+export function listAccumulatedCategoryRows(accumulatorsByCategory, filter) {
+  return Array.from(accumulatorsByCategory, ([category, accumulator]) =>
+    buildCategoryRow(category, convertToTotals(accumulator), filter),
+  ).sort(compareUnpaidWork);
 }
 
 /** Returns a ReportRow for each client and category with MIN_REPEAT_COUNT unpaid activities. */
-export function listRepeatedRows(activities, filter, settings) {
-  const unpaidActivities = activities.filter(({ workClass }) => workClass === WORK_CLASS.unpaid);
-  const rows = [...groupByKey(unpaidActivities, getClientId)].flatMap(([clientId, group]) => {
-    const clientFilter = { ...filter, clientId, workClasses: [WORK_CLASS.unpaid] };
-    return listCategoryRows(group, clientFilter, settings)
-      .filter((row) => row.totals.unpaid.count >= MIN_REPEAT_COUNT)
-      .map((row) => ({ ...row, kind: 'repeated', key: `${clientId}/${row.key}` }));
+export function listRepeatedRows(unpaidByClient, { range }) {
+  const rows = [];
+  unpaidByClient.forEach((accumulatorsByCategory, clientId) => {
+    accumulatorsByCategory.forEach((accumulator, category) => {
+      const totals = convertToTotals(accumulator);
+      if (totals.unpaid.count < MIN_REPEAT_COUNT) return;
+      const filter = { range, clientId, category, workClasses: [WORK_CLASS.unpaid] };
+      rows.push({ kind: 'repeated', key: `${clientId}/${category}`, filter, totals });
+    });
   });
   return rows.sort(compareUnpaidWork);
+}
+
+function buildCategoryRow(category, totals, filter) {
+  return { kind: 'category', key: category, filter: { ...filter, category }, totals };
 }
 
 // Time breaks ties, so the order is meaningful before any rate is set.

@@ -1,6 +1,8 @@
 import { CATEGORY_BY_VALUE } from 'constants/categories';
+import { findById } from 'utils/collections';
 
-import { getAssignmentNames } from '../assignment';
+import { getClientName } from '../clients';
+import { getProjectName } from '../projects';
 import { mergeTotals } from '../totals';
 
 /**
@@ -28,9 +30,8 @@ export function getRowName({ kind, filter }, data, { formatRange }) {
   const categoryName = CATEGORY_BY_VALUE.get(filter.category)?.label;
   if (kind === 'category') return { title: categoryName };
 
-  const { clientName, projectName = 'Unknown project' } = getAssignmentNames(data, filter);
-  if (kind === 'project') {
-    return { title: filter.projectId === null ? 'No project' : projectName, subtitle: clientName };
-  }
-  return { title: clientName, subtitle: categoryName };
+  const clientName = getClientName(findById(data.clients, filter.clientId));
+  return kind === 'project'
+    ? { title: getProjectName(data.projects, filter.projectId), subtitle: clientName }
+    : { title: clientName, subtitle: categoryName };
 }

@@ -1,0 +1,31 @@
+import { useState } from 'react';
+
+import LinkButton from 'component/button/LinkButton';
+import { useFormatter } from 'context/FormatterContext';
+
+import RowGroup from './RowGroup';
+
+const FIRST_PAGE_SIZE = 6;
+const PAGE_SIZE = 25;
+
+/** A RowGroup of the first few `items`, with a button that adds more. */
+export default function PagedRowGroup({ items, firstPageSize = FIRST_PAGE_SIZE, renderItem }) {
+  const { formatNumber } = useFormatter();
+  const [visibleCount, setVisibleCount] = useState(firstPageSize);
+  const hiddenCount = items.length - visibleCount;
+  const nextCountText =
+    hiddenCount > PAGE_SIZE ? `${PAGE_SIZE} of ${formatNumber(hiddenCount)}` : hiddenCount;
+
+  return (
+    <RowGroup>
+      {items.slice(0, visibleCount).map(renderItem)}
+      {hiddenCount > 0 && (
+        <LinkButton
+          icon="chevron-down"
+          label={`Show ${nextCountText} more`}
+          onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)}
+        />
+      )}
+    </RowGroup>
+  );
+}
