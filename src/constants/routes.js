@@ -24,6 +24,7 @@ export const ROUTES = {
   /** { format?: 'csv' | 'text' | 'summary', range?, clientId? } */
   export: 'Export',
   settings: 'Settings',
+  /** { shouldDisable? } */
   passcode: 'Passcode',
   backup: 'Backup',
   import: 'Import',

@@ -7,6 +7,8 @@ import ClassifyScreen from 'screen/activity/classify/ClassifyScreen';
 import ActivityEditScreen from 'screen/activity/edit/ActivityEditScreen';
 import ActivityListScreen from 'screen/activity/list/ActivityListScreen';
 import ActivitySplitScreen from 'screen/activity/split/ActivitySplitScreen';
+import AuditScreen from 'screen/audit/AuditScreen';
+import BackupScreen from 'screen/backup/BackupScreen';
 import ArchivedClientsScreen from 'screen/client/ArchivedClientsScreen';
 import ClientDetailScreen from 'screen/client/ClientDetailScreen';
 import ClientEditScreen from 'screen/client/ClientEditScreen';
@@ -15,6 +17,8 @@ import ProjectEditScreen from 'screen/client/ProjectEditScreen';
 import ExportScreen from 'screen/export/ExportScreen';
 import HomeScreen from 'screen/home/HomeScreen';
 import ImportScreen from 'screen/import/ImportScreen';
+import PasscodeScreen from 'screen/lock/PasscodeScreen';
+import ReportsScreen from 'screen/report/ReportsScreen';
 import SettingsScreen from 'screen/settings/SettingsScreen';
 import TimerScreen from 'screen/timer/TimerScreen';
 
@@ -45,8 +49,12 @@ export default function AppNavigator() {
         <Stack.Screen name={ROUTES.clientDetail} component={ClientDetailScreen} />
         <Stack.Screen name={ROUTES.clientEdit} component={ClientEditScreen} />
         <Stack.Screen name={ROUTES.projectEdit} component={ProjectEditScreen} />
+        <Stack.Screen name={ROUTES.reports} component={ReportsScreen} />
+        <Stack.Screen name={ROUTES.audit} component={AuditScreen} />
         <Stack.Screen name={ROUTES.export} component={ExportScreen} />
         <Stack.Screen name={ROUTES.settings} component={SettingsScreen} />
+        <Stack.Screen name={ROUTES.passcode} component={PasscodeScreen} />
+        <Stack.Screen name={ROUTES.backup} component={BackupScreen} />
         <Stack.Screen name={ROUTES.import} component={ImportScreen} />
       </Stack.Navigator>
     </NavigationContainer>

@@ -3,7 +3,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { ROUTES } from 'constants/routes';
 import { SPACING } from 'constants/tokens';
-import { AWAITING_CLASSES, WORK_CLASSES } from 'constants/workClasses';
+import { WORK_CLASSES } from 'constants/workClasses';
+import { listSummedClasses } from 'domain/totals';
 
 import Card from './Card';
 import ClassBar from './ClassBar';
@@ -18,8 +19,8 @@ export default function TotalsCard({ totals, filter, accessory, children }) {
   const navigation = useNavigation();
   const usedClasses = WORK_CLASSES.filter(({ key }) => totals[key].count > 0);
 
-  function openActivities({ key, value }) {
-    const workClasses = key === 'awaiting' ? AWAITING_CLASSES : [value];
+  function openActivities({ key }) {
+    const workClasses = listSummedClasses(key);
     navigation.navigate(ROUTES.activityList, { filter: { ...filter, workClasses } });
   }
 

@@ -1,4 +1,4 @@
-import { useDeferredValue, useEffect, useState } from 'react';
+import { use, useDeferredValue, useEffect, useState } from 'react';
 import { Keyboard, KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { Modal, Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -9,6 +9,7 @@ import Notice from 'component/card/Notice';
 import FormScrollView from 'component/layout/FormScrollView';
 import AppText from 'component/text/AppText';
 import { RADIUS, SPACING } from 'constants/tokens';
+import { LockCoverContext } from 'context/LockCoverContext';
 import useColors from 'hooks/useColors';
 import useDiscardConfirmation from 'hooks/useDiscardConfirmation';
 import useLayout from 'hooks/useLayout';
@@ -40,6 +41,7 @@ export default function Dialog({
   const colors = useColors();
   const { top, bottom } = useSafeAreaInsets();
   const { isTopmost } = useDialogStack();
+  const isBehindLock = use(LockCoverContext);
   const confirmDiscard = useDiscardConfirmation();
   // Paper fades a modal in only if it was first rendered hidden.
   const isVisible = useDeferredValue(true, false);
@@ -73,6 +75,7 @@ export default function Dialog({
         >
           <Modal
             visible={isVisible}
+            dismissable={!isBehindLock}
             overlayAccessibilityLabel="Close dialog"
             onDismiss={requestDismissal}
             style={styles.modal}
