@@ -1,7 +1,7 @@
 import { filterDays } from 'domain/activityFilter';
 import { countActivities } from 'domain/activityLog';
 import { getAssignmentNames } from 'domain/assignment';
-import { buildReport } from 'domain/report/buildReport';
+import { buildReportFigures } from 'domain/report/reportFigures';
 import { buildSummary, getSummaryFilter } from 'domain/summary/buildSummary';
 import { getPageSetup } from 'domain/summary/pageSetup';
 import { renderSummaryHtml } from 'domain/summary/summaryHtml';
@@ -46,7 +46,8 @@ export async function buildExportFile(data, options, { formatter, today, regionC
     return { name: getName('Work entries', 'csv'), mimeType: 'text/csv', text };
   }
   if (format === 'text') {
-    const text = renderReportText(buildReport(data, { range, clientId, today }), data, formatter);
+    const report = buildReportFigures(data, { range, clientId, today });
+    const text = renderReportText(report, data, formatter);
     return { name: getName('Work report', 'txt'), mimeType: 'text/plain', text };
   }
 

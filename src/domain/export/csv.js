@@ -1,7 +1,7 @@
 import Papa from 'papaparse';
 
 import { filterDays } from 'domain/activityFilter';
-import { flattenDays } from 'domain/activityLog';
+import { listChronologically } from 'domain/activityLog';
 import { getClientName } from 'domain/clients';
 import { getWallClocks } from 'domain/timing';
 import { calculateValueCents, roundUpDuration } from 'domain/valuation';
@@ -34,7 +34,7 @@ const FORMULA_PREFIXES = new Set(['=', '+', '-', '@', '\t', '\r', '\n']);
  * @returns {Promise<string>} The text, starting with a byte order mark.
  */
 export async function buildCsv(data, filter, { hasDecimalComma = false } = {}) {
-  const activities = flattenDays(filterDays(data.activityLog, filter));
+  const activities = listChronologically(filterDays(data.activityLog, filter));
   const buildRow = createRowBuilder(data, hasDecimalComma);
   const delimiter = hasDecimalComma ? ';' : ',';
 

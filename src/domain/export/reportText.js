@@ -10,7 +10,7 @@ import { describeRounding } from './roundingNote';
 const MAX_LISTED_WEEK_COUNT = 14;
 
 /**
- * @param {import('domain/report/buildReport').Report} report
+ * @param {object} report From buildReportFigures.
  * @param {import('domain/changes').AppData} data
  * @param {object} formatter From createFormatter.
  * @returns {string} The report as plain text.
@@ -62,13 +62,19 @@ export function renderReportText(report, data, formatter) {
   ]);
 }
 
-function listHeadlines({ totals: { all, unpaid }, effectiveRate }, formatter) {
+function listHeadlines({ totals: { all, unpaid }, comparison, effectiveRate }, formatter) {
   const { formatMoney, formatHours, formatEntryCount, formatRate } = formatter;
   return [
     `Unpaid work: ${formatMoney(unpaid.valueCents)} for ${formatHours(unpaid.durationSec)}`,
+    comparison && describeChange(comparison, formatter),
     `Total time: ${formatHours(all.durationSec)} in ${formatEntryCount(all.count)}`,
     effectiveRate && `Effective hourly rate: ${formatRate(effectiveRate.rate)}`,
   ];
+}
+
+function describeChange({ range, differenceCents }, { formatMoney, formatRange }) {
+  const sign = differenceCents > 0 ? '+' : '';
+  return `Change from ${formatRange(range)}: ${sign}${formatMoney(differenceCents)}`;
 }
 
 function listClasses(totals, formatter) {

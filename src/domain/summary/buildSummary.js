@@ -1,6 +1,6 @@
 import { WORK_CLASS } from 'constants/workClasses';
 import { filterDays } from 'domain/activityFilter';
-import { flattenDays } from 'domain/activityLog';
+import { listChronologically } from 'domain/activityLog';
 import { getAssignmentNames } from 'domain/assignment';
 import { describeRounding } from 'domain/export/roundingNote';
 import { listClientProjects } from 'domain/projects';
@@ -70,7 +70,7 @@ export function getSummaryFilter({ clientId = null, projectId, range }) {
  */
 export function buildSummary(data, options, formatter) {
   const { roundingMinutes } = data.settings;
-  const activities = flattenDays(filterDays(data.activityLog, getSummaryFilter(options)));
+  const activities = listChronologically(filterDays(data.activityLog, getSummaryFilter(options)));
   const totals = calculateTotals(activities, roundingMinutes);
   const classes = SUMMARY_CLASSES.filter(({ key }) => totals[key].count > 0);
   const projectIds = new Set(activities.map((activity) => activity.projectId));

@@ -5,7 +5,7 @@ import AppText from 'component/text/AppText';
 import { useFormatter } from 'context/FormatterContext';
 import { useToday } from 'context/TodayContext';
 import { renderReportText } from 'domain/export/reportText';
-import { buildReport } from 'domain/report/buildReport';
+import { buildReportFigures } from 'domain/report/reportFigures';
 import useData from 'hooks/useData';
 
 /** The text summary exactly as it is exported. It can be selected and copied. */
@@ -14,7 +14,7 @@ export default function ReportPreview({ options: { range, clientId } }) {
   const today = useToday();
   const formatter = useFormatter();
   const text = useMemo(
-    () => renderReportText(buildReport(data, { range, clientId, today }), data, formatter),
+    () => renderReportText(buildReportFigures(data, { range, clientId, today }), data, formatter),
     [data, range, clientId, today, formatter],
   );
 

@@ -58,6 +58,14 @@ describe('the file', () => {
     expect(rows.map((row) => row.date)).toEqual(['2027-01-01', '2027-01-31']);
   });
 
+  test('lists the activities of one day by start time', async () => {
+    const activities = ['11:00', '08:00'].map((time) => createActivity({ time }));
+    expect(await exportRows({ activities })).toMatchObject([
+      { start: '08:00' },
+      { start: '11:00' },
+    ]);
+  });
+
   test('omits a running timer and an activity whose duration needs correcting', async () => {
     const activities = [createTimer(), createActivity({ durationSec: 0 })];
     expect(await exportRows({ activities })).toEqual([]);

@@ -1,6 +1,6 @@
 import { WORK_CLASS } from 'constants/workClasses';
 import { renderReportText } from 'domain/export/reportText';
-import { buildReport } from 'domain/report/buildReport';
+import { buildReportFigures } from 'domain/report/reportFigures';
 
 import {
   CLIENT_ID,
@@ -29,7 +29,7 @@ const DATASET = {
 function renderText({ settings, ...options } = {}) {
   const data = createData({ ...DATASET, settings });
   return renderReportText(
-    buildReport(data, { range: JANUARY, today: TODAY, ...options }),
+    buildReportFigures(data, { range: JANUARY, today: TODAY, ...options }),
     data,
     usdFormatter,
   );
@@ -37,7 +37,7 @@ function renderText({ settings, ...options } = {}) {
 
 test.each([
   ['WORK REPORT', 'All clients · January 2027'],
-  ['Unpaid work: $90.00 for 1.5 h'],
+  ['Unpaid work: $90.00 for 1.5 h', 'Change from Dec 1, 2026 – Dec 21, 2026: +$60.00'],
   ['Total time: 2.5 h in 5 entries', 'Effective hourly rate: $15.00/h'],
   [
     'BY CLASS',

@@ -66,6 +66,14 @@ test('lists entries by date, in a table for each month', () => {
   ]);
 });
 
+test('lists the entries of one day by start time', () => {
+  const activities = [createActivity({ time: '11:00', category: 'travel' }), createActivity()];
+  expect(getEntryRows(summarizeActivities(activities))).toMatchObject([
+    { label: 'Call' },
+    { label: 'Travel' },
+  ]);
+});
+
 test('gives the agreed scope of only the projects that have work', () => {
   const { scope } = summarizeActivities([createActivity({ projectId: PROJECT_ID })]);
   expect(scope.projects).toMatchObject([
