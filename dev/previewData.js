@@ -13,7 +13,9 @@ export async function openPreviewStore() {
   if (url.searchParams.has('records')) {
     const memoryStore = createMemoryStore();
     const recordCount = Number(url.searchParams.get('records'));
+    const start = performance.now();
     await loadSampleData(memoryStore, { variant, recordCount });
+    performance.measure('generate-records', { start });
     return memoryStore;
   }
 
