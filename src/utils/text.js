@@ -2,3 +2,8 @@
 export function joinDetails(...parts) {
   return parts.filter(Boolean).join(' · ');
 }
+
+/** Replaces spaces with no-break spaces, so that a figure and its unit stay on one line. */
+export function preventLineBreaks(text) {
+  return text.replaceAll(' ', '\u00a0');
+}

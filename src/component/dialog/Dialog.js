@@ -16,7 +16,6 @@ import useLayout from 'hooks/useLayout';
 
 import useDialogStack from './useDialogStack';
 
-const MARGIN = SPACING.sm;
 const PADDING = 20;
 
 /**
@@ -47,7 +46,8 @@ export default function Dialog({
   const isVisible = useDeferredValue(true, false);
   // On iOS Paper nests two views and only the outer one would flex, so the limit must be a number.
   const [areaHeight, setAreaHeight] = useState(useLayout().height);
-  const maxHeight = areaHeight - top - bottom - 2 * MARGIN;
+  const maxHeight = areaHeight - top - SPACING.sm;
+  const paddingBottom = Math.max(bottom, SPACING.lg);
   const Body = list ? View : FormScrollView;
 
   useEffect(() => {
@@ -62,7 +62,7 @@ export default function Dialog({
     <Portal>
       <KeyboardAvoidingView
         behavior="padding"
-        keyboardVerticalOffset={-bottom}
+        keyboardVerticalOffset={SPACING.lg - paddingBottom}
         role="dialog"
         aria-modal={isTopmost}
         aria-hidden={!isTopmost}
@@ -79,7 +79,10 @@ export default function Dialog({
             overlayAccessibilityLabel="Close dialog"
             onDismiss={requestDismissal}
             style={styles.modal}
-            contentContainerStyle={[styles.surface, { maxHeight, backgroundColor: colors.card }]}
+            contentContainerStyle={[
+              styles.surface,
+              { maxHeight, paddingBottom, backgroundColor: colors.card },
+            ]}
           >
             <Body style={styles.body}>
               <View style={styles.content}>
@@ -107,9 +110,9 @@ export default function Dialog({
 
 const styles = StyleSheet.create({
   area: { flex: 1 },
-  modal: { justifyContent: 'flex-end', padding: MARGIN },
-  surface: { borderRadius: RADIUS.header },
+  modal: { justifyContent: 'flex-end', marginBottom: 0 },
+  surface: { borderTopLeftRadius: RADIUS.header, borderTopRightRadius: RADIUS.header },
   body: { flexGrow: 0 },
   content: { gap: SPACING.md, padding: PADDING, paddingBottom: SPACING.sm },
-  actions: { gap: SPACING.sm, padding: PADDING, paddingTop: SPACING.md },
+  actions: { gap: SPACING.sm, paddingHorizontal: PADDING, paddingTop: SPACING.md },
 });
