@@ -48,11 +48,6 @@ export default [
     performSteps: (page) => openCustomRange(page, 'All time'),
   },
   {
-    name: 'report-year',
-    getDataset: getFiveYearDataset,
-    performSteps: (page) => openCustomRange(page, 'Last year'),
-  },
-  {
     name: 'report-nothing-unpaid',
     getDataset: filterActivities(({ workClass }) => workClass !== WORK_CLASS.unpaid),
     performSteps: openReports,

@@ -21,7 +21,9 @@ import { calculateValueCents } from './valuation';
  */
 
 const SUM_KEYS = ['unpaid', 'billable', 'included', 'goodwill', 'awaiting', 'internal'];
-const SUM_INDEX_BY_CLASS = new Map(
+
+/** Maps each workClass value to the index of its Sum in an Accumulator. */
+export const SUM_INDEX_BY_CLASS = new Map(
   SUM_KEYS.flatMap((key, index) => listSummedClasses(key).map((value) => [value, index])),
 );
 
@@ -36,9 +38,12 @@ export function listSummedClasses(key) {
  * @returns {Totals}
  */
 export function calculateTotals(activities, roundingMinutes) {
-  const accumulators = [createAccumulator()];
-  activities.forEach((activity) => accumulateActivity(accumulators, activity, roundingMinutes));
-  return convertToTotals(accumulators[0]);
+  const accumulator = createAccumulator();
+  activities.forEach((activity) => {
+    const sum = accumulator[SUM_INDEX_BY_CLASS.get(activity.workClass)];
+    addToSum(sum, activity.durationSec, calculateValueCents(activity, roundingMinutes));
+  });
+  return convertToTotals(accumulator);
 }
 
 /**
@@ -61,9 +66,10 @@ export function sumDurations(days) {
  * @returns {Totals}
  */
 export function mergeTotals(totalsList) {
+  if (totalsList.length === 1) return totalsList[0];
   const accumulator = createAccumulator();
   SUM_KEYS.forEach((key, index) => {
-    totalsList.forEach((totals) => addSum(accumulator[index], totals[key]));
+    totalsList.forEach((totals) => mergeSum(accumulator[index], totals[key]));
   });
   return convertToTotals(accumulator);
 }
@@ -73,28 +79,18 @@ export function createAccumulator() {
   return SUM_KEYS.map(createEmptySum);
 }
 
-/**
- * The aggregation behind every figure that the app shows or exports. It values a counted activity
- * once and adds it to each Accumulator.
- */
-export function accumulateActivity(accumulators, activity, roundingMinutes) {
-  const { workClass, durationSec } = activity;
-  const sumIndex = SUM_INDEX_BY_CLASS.get(workClass);
-  const valueCents = calculateValueCents(activity, roundingMinutes);
-  // Indexed, because without a JIT each for...of allocates an iterator.
-  for (let index = 0; index < accumulators.length; index += 1) {
-    const sum = accumulators[index][sumIndex];
-    sum.count += 1;
-    sum.durationSec += durationSec;
-    sum.valueCents += valueCents;
-  }
+/** Adds one activity's seconds and cents to a Sum of an Accumulator. */
+export function addToSum(sum, durationSec, valueCents) {
+  sum.count += 1;
+  sum.durationSec += durationSec;
+  sum.valueCents += valueCents;
 }
 
 /** Returns the Totals of a complete Accumulator. */
 export function convertToTotals(accumulator) {
   const [unpaid, billable, included, goodwill, awaiting, internal] = accumulator;
   const all = createEmptySum();
-  accumulator.forEach((sum) => addSum(all, sum));
+  accumulator.forEach((sum) => mergeSum(all, sum));
   return { all, unpaid, billable, included, goodwill, awaiting, internal };
 }
 
@@ -102,7 +98,7 @@ function createEmptySum() {
   return { count: 0, durationSec: 0, valueCents: 0 };
 }
 
-function addSum(target, { count, durationSec, valueCents }) {
+function mergeSum(target, { count, durationSec, valueCents }) {
   target.count += count;
   target.durationSec += durationSec;
   target.valueCents += valueCents;

@@ -1,7 +1,6 @@
 import { useState } from 'react';
 
 import LinkButton from 'component/button/LinkButton';
-import { useFormatter } from 'context/FormatterContext';
 
 import RowGroup from './RowGroup';
 
@@ -10,11 +9,8 @@ const PAGE_SIZE = 25;
 
 /** A RowGroup of the first few `items`, with a button that adds more. */
 export default function PagedRowGroup({ items, firstPageSize = FIRST_PAGE_SIZE, renderItem }) {
-  const { formatNumber } = useFormatter();
   const [visibleCount, setVisibleCount] = useState(firstPageSize);
   const hiddenCount = items.length - visibleCount;
-  const nextCountText =
-    hiddenCount > PAGE_SIZE ? `${PAGE_SIZE} of ${formatNumber(hiddenCount)}` : hiddenCount;
 
   return (
     <RowGroup>
@@ -22,7 +18,7 @@ export default function PagedRowGroup({ items, firstPageSize = FIRST_PAGE_SIZE, 
       {hiddenCount > 0 && (
         <LinkButton
           icon="chevron-down"
-          label={`Show ${nextCountText} more`}
+          label={`Show ${Math.min(hiddenCount, PAGE_SIZE)} more`}
           onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)}
         />
       )}

@@ -1,65 +1,72 @@
 import { WORK_CLASS } from 'constants/workClasses';
 
-import { accumulateActivity, convertToTotals, createAccumulator } from '../totals';
+import { addToSum, convertToTotals, createAccumulator, SUM_INDEX_BY_CLASS } from '../totals';
+import { calculateValueCents } from '../valuation';
+
+const UNPAID_SUM_INDEX = SUM_INDEX_BY_CLASS.get(WORK_CLASS.unpaid);
 
 /**
  * @typedef {import('../totals').Accumulator} Accumulator
+ * @typedef {{ week: object, month: ?string, totals: import('../totals').Totals }} SegmentAggregate
  *
  * The activities of one project, or those of one client without a project.
  * @typedef {{ clientId: string, projectId: ?string, accumulator: Accumulator }} ProjectAggregate
  */
 
 /**
- * Sums activities for every row of a report in one pass, so that each is valued only once.
+ * Does what calculateTotals does for several groupings in one pass, valuing each activity once.
  * @param {import('./calendarRows').Segment[]} segments
  * @param {number} roundingMinutes
  * @returns {{
- *   segments: object[],
+ *   segments: SegmentAggregate[],
  *   projects: ProjectAggregate[],
- *   byCategory: Map<string, Accumulator>,
  *   unpaidByClient: Map<string, Map<string, Accumulator>>,
- * }} Each segment gains its `totals`. `unpaidByClient` is keyed by client id, then by category.
+ * }} `unpaidByClient` is keyed by client id, then by category.
  */
 export function aggregateSegments(segments, roundingMinutes) {
-  const byProject = new Map();
-  const byCategory = new Map();
-  const unpaidByClient = new Map();
-
-  function insertProject({ clientId, projectId }) {
-    if (!unpaidByClient.has(clientId)) unpaidByClient.set(clientId, new Map());
-    const project = { clientId, projectId, accumulator: createAccumulator() };
-    byProject.set(projectId ?? clientId, project);
-    return project;
-  }
-
-  function aggregateSegment(segment) {
-    const segmentAccumulator = createAccumulator();
-
-    function addActivity(activity) {
-      const { clientId, projectId, category, workClass } = activity;
-      const project = byProject.get(projectId ?? clientId) ?? insertProject(activity);
-      const accumulators = [
-        segmentAccumulator,
-        project.accumulator,
-        getAccumulator(byCategory, category),
-      ];
-      if (workClass === WORK_CLASS.unpaid) {
-        accumulators.push(getAccumulator(unpaidByClient.get(project.clientId), category));
-      }
-      accumulateActivity(accumulators, activity, roundingMinutes);
-    }
-
-    segment.days.forEach((day) => day.activities.forEach(addActivity));
-    return { ...segment, totals: convertToTotals(segmentAccumulator) };
-  }
-
-  const totaledSegments = segments.map(aggregateSegment);
+  const groups = { projectsByKey: new Map(), unpaidByClient: new Map() };
+  const segmentAggregates = segments.map(({ week, month, days }) => {
+    const accumulator = createAccumulator();
+    days.forEach((day) => addActivities(day.activities, accumulator, groups, roundingMinutes));
+    return { week, month, totals: convertToTotals(accumulator) };
+  });
   return {
-    segments: totaledSegments,
-    projects: [...byProject.values()],
-    byCategory,
-    unpaidByClient,
+    segments: segmentAggregates,
+    projects: [...groups.projectsByKey.values()],
+    unpaidByClient: groups.unpaidByClient,
   };
+}
+
+function addActivities(activities, segmentAccumulator, groups, roundingMinutes) {
+  const { projectsByKey } = groups;
+  // Indexed, because without a JIT a callback or an iterator costs a call for each activity.
+  for (let index = 0; index < activities.length; index += 1) {
+    const activity = activities[index];
+    const { durationSec } = activity;
+    const valueCents = calculateValueCents(activity, roundingMinutes);
+    const sumIndex = SUM_INDEX_BY_CLASS.get(activity.workClass);
+    const project =
+      projectsByKey.get(activity.projectId ?? activity.clientId) ?? insertProject(groups, activity);
+
+    addToSum(segmentAccumulator[sumIndex], durationSec, valueCents);
+    addToSum(project.accumulator[sumIndex], durationSec, valueCents);
+    if (sumIndex === UNPAID_SUM_INDEX) {
+      const accumulator = getAccumulator(project.clientUnpaidByCategory, activity.category);
+      addToSum(accumulator[sumIndex], durationSec, valueCents);
+    }
+  }
+}
+
+function insertProject({ projectsByKey, unpaidByClient }, { clientId, projectId }) {
+  if (!unpaidByClient.has(clientId)) unpaidByClient.set(clientId, new Map());
+  const project = {
+    clientId,
+    projectId,
+    accumulator: createAccumulator(),
+    clientUnpaidByCategory: unpaidByClient.get(clientId),
+  };
+  projectsByKey.set(projectId ?? clientId, project);
+  return project;
 }
 
 function getAccumulator(accumulatorsByKey, key) {

@@ -1,15 +1,11 @@
 import { indexById } from 'utils/collections';
 
 import { filterDays } from '../activityFilter';
+import { flattenDays } from '../activityLog';
 import { calculateEffectiveRate } from '../effectiveRate';
 import { aggregateSegments } from './aggregateSegments';
 import { listMonthRows, listWeekRows, splitIntoSegments } from './calendarRows';
-import {
-  listAccumulatedCategoryRows,
-  listClientRows,
-  listProjectRows,
-  listRepeatedRows,
-} from './groupRows';
+import { listCategoryRows, listClientRows, listProjectRows, listRepeatedRows } from './groupRows';
 import { mergeRowTotals } from './rows';
 
 /**
@@ -52,7 +48,10 @@ export function buildReport(data, { range, clientId, today }) {
       client: clientRows,
       project: projectRows,
       month: listMonthRows(aggregates.segments, filter),
-      category: listAccumulatedCategoryRows(aggregates.byCategory, filter),
+      // The only rows that no other figure needs, so their pass runs when they are read.
+      get category() {
+        return listCategoryRows(flattenDays(days), filter, data.settings);
+      },
     },
     weeks: listWeekRows(aggregates.segments, filter),
     repeated: listRepeatedRows(aggregates.unpaidByClient, filter),

@@ -33,13 +33,13 @@ export function splitIntoSegments(days, { range, weekStart, today }) {
   });
 }
 
-/** Merges Segments with `totals` into a ReportRow for each week, oldest first. */
+/** Merges SegmentAggregates into a ReportRow for each week, oldest first. */
 export function listWeekRows(segments, filter) {
   const segmentsByWeek = groupByKey(segments, (segment) => segment.week);
   return Array.from(segmentsByWeek, ([week, group]) => buildRow('week', week, group, filter));
 }
 
-/** Merges Segments with `totals` into a ReportRow for each month with activities, newest first. */
+/** Merges SegmentAggregates into a ReportRow for each month with activities, newest first. */
 export function listMonthRows(segments, filter) {
   const segmentsByMonth = groupByKey(segments, (segment) => segment.month);
   segmentsByMonth.delete(null);
@@ -65,7 +65,7 @@ function buildRow(kind, range, segments, filter) {
   return {
     kind,
     key: range.startDate,
-    filter: { ...filter, range: intersectRanges(range, filter.range) },
+    filter: { range: intersectRanges(range, filter.range), clientId: filter.clientId },
     totals: mergeRowTotals(segments),
   };
 }

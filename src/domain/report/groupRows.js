@@ -32,16 +32,12 @@ export function listClientRows(projectRows, { range }) {
 /** Returns a ReportRow for each category of the activities that match `filter`. */
 export function listCategoryRows(activities, filter, { roundingMinutes }) {
   const activitiesByCategory = groupByKey(activities, (activity) => activity.category);
-  return Array.from(activitiesByCategory, ([category, group]) =>
-    buildCategoryRow(category, calculateTotals(group, roundingMinutes), filter),
-  ).sort(compareUnpaidWork);
-}
-
-/** Like listCategoryRows, for a Map from category to Accumulator. */
-export function listAccumulatedCategoryRows(accumulatorsByCategory, filter) {
-  return Array.from(accumulatorsByCategory, ([category, accumulator]) =>
-    buildCategoryRow(category, convertToTotals(accumulator), filter),
-  ).sort(compareUnpaidWork);
+  return Array.from(activitiesByCategory, ([category, group]) => ({
+    kind: 'category',
+    key: category,
+    filter: { ...filter, category },
+    totals: calculateTotals(group, roundingMinutes),
+  })).sort(compareUnpaidWork);
 }
 
 /** Returns a ReportRow for each client and category with MIN_REPEAT_COUNT unpaid activities. */
@@ -56,10 +52,6 @@ export function listRepeatedRows(unpaidByClient, { range }) {
     });
   });
   return rows.sort(compareUnpaidWork);
-}
-
-function buildCategoryRow(category, totals, filter) {
-  return { kind: 'category', key: category, filter: { ...filter, category }, totals };
 }
 
 // Time breaks ties, so the order is meaningful before any rate is set.

@@ -72,12 +72,12 @@ export default function ActiveAudit({ audit }) {
         <EmptyState
           icon="time-outline"
           title="Nothing recorded yet"
-          message="Your running totals appear here with the first entry."
+          message="Totals appear here with the first entry."
         >
           <Button
             label="Add work"
             icon="add"
-            onPress={() => navigation.navigate(ROUTES.activityEdit, {})}
+            onPress={() => navigation.navigate(ROUTES.activityEdit)}
           />
         </EmptyState>
       )}

@@ -17,13 +17,13 @@ const STEPS = [
     icon: 'pricetag',
     tone: 'awaiting',
     title: 'Give each entry a class',
-    subtitle: 'Only you know what was agreed and what was extra.',
+    subtitle: 'You decide what was extra.',
   },
   {
     icon: 'flag',
     tone: 'unpaid',
     title: 'See what the week cost',
-    subtitle: 'By client and class, and over a working year.',
+    subtitle: 'By client, by class and over a year.',
   },
 ];
 
@@ -36,8 +36,8 @@ export default function AuditIntroduction() {
       <EmptyState
         icon="calendar"
         tone="success"
-        title="Find your unpaid work in seven days"
-        message={`The audit runs from today through ${lastDay}. Work you already recorded today counts.`}
+        title="Seven days, every minute"
+        message={`Find out how much of your week goes unpaid. The audit runs from today through ${lastDay}.`}
       />
       <RowGroup>
         {STEPS.map(({ icon, tone, title, subtitle }) => (

@@ -10,12 +10,20 @@ import { getAllTimeRange } from 'domain/activityLog';
 import { shiftPeriod } from 'domain/report/periods';
 import useColors from 'hooks/useColors';
 import useData from 'hooks/useData';
+import useLayout from 'hooks/useLayout';
+
+// Two dates with their years fit on one line of a narrow screen only in the smaller size.
+const MIN_TEXT_WIDTH_FOR_LONG_NAME = 350;
+const MAX_SHORT_NAME_LENGTH = 20;
 
 /** The period's name in the header, between buttons for the periods before and after it. */
 export default function PeriodStepper({ range, onChange, onChooseDates }) {
   const colors = useColors();
   const { formatRange } = useFormatter();
   const allTimeRange = getAllTimeRange(useData().activityLog, useToday());
+  const { textWidth } = useLayout();
+  const name = formatRange(range);
+  const isCompact = name.length > MAX_SHORT_NAME_LENGTH && textWidth < MIN_TEXT_WIDTH_FOR_LONG_NAME;
 
   function stepPeriod(direction) {
     const nextRange = shiftPeriod(range, direction);
@@ -33,13 +41,18 @@ export default function PeriodStepper({ range, onChange, onChooseDates }) {
         onPress={() => stepPeriod(-1)}
       />
       <Touchable
-        aria-label={`Period: ${formatRange(range)}`}
+        aria-label={`Period: ${name}`}
         rippleColor={colors.glassBorder}
         onPress={onChooseDates}
         style={styles.name}
       >
-        <AppText variant="strong" color="onGradient" align="center" maxFontSizeMultiplier={1.3}>
-          {formatRange(range)}
+        <AppText
+          variant={isCompact ? 'label' : 'strong'}
+          color="onGradient"
+          align="center"
+          maxFontSizeMultiplier={1.3}
+        >
+          {name}
         </AppText>
       </Touchable>
       <IconButton

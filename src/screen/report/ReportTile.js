@@ -6,8 +6,21 @@ import AppText from 'component/text/AppText';
 import FittedText from 'component/text/FittedText';
 import { RADIUS, SPACING } from 'constants/tokens';
 
-/** One figure of a report, in a grid cell that is `width` points wide. */
-export default function ReportTile({ label, tone, figure, caption, width, onPress }) {
+/**
+ * One figure of a report, in a grid cell that is `width` points wide. It shrinks as much as a figure
+ * of `maxFigureLength` characters would, so that all tiles match.
+ */
+export default function ReportTile({
+  label,
+  tone,
+  figure,
+  caption,
+  width,
+  maxFigureLength,
+  onPress,
+}) {
+  const figureWidth = ((width - 2 * SPACING.md) * figure.length) / maxFigureLength;
+
   return (
     <Card style={styles.card}>
       <Touchable
@@ -18,7 +31,7 @@ export default function ReportTile({ label, tone, figure, caption, width, onPres
         <AppText variant="label" tone={tone}>
           {label}
         </AppText>
-        <FittedText variant="section" maxWidth={width - 2 * SPACING.md}>
+        <FittedText variant="section" maxWidth={figureWidth}>
           {figure}
         </FittedText>
         <AppText variant="caption" color="secondary">

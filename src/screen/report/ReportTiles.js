@@ -12,7 +12,7 @@ import ReportTile from './ReportTile';
 
 const MAX_COLUMN_COUNT = 3;
 const MIN_COLUMN_WIDTH = 112;
-// Keeps the longest figure at about nine tenths of its full size or more.
+// Keeps the longest figure close to its full size.
 const COLUMN_WIDTH_PER_CHARACTER = 12.5;
 
 /** A tile for the total time and for each class except unpaid. `filter` gave the `totals`. */
@@ -36,6 +36,7 @@ export default function ReportTiles({ totals, filter }) {
           key={tile.label}
           {...tile}
           width={tileWidth}
+          maxFigureLength={maxFigureLength}
           onPress={() => openActivities(workClasses)}
         />
       ))}

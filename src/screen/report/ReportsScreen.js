@@ -38,6 +38,7 @@ export default function ReportsScreen({ navigation, route }) {
     () => buildReportFigures(data, { range, clientId, today }),
     [data, range, clientId, today],
   );
+  const groupRows = useMemo(() => report.groups[grouping], [report, grouping]);
 
   const chooseDates = () => setIsChoosingDates(true);
   const openExport = () => navigation.navigate(ROUTES.export, { range, clientId });
@@ -75,7 +76,7 @@ export default function ReportsScreen({ navigation, route }) {
               value={grouping}
               onChange={setGrouping}
             />
-            <UnpaidShareRows key={grouping} rows={report.groups[grouping]} />
+            <UnpaidShareRows key={grouping} rows={groupRows} />
           </Section>
           <Section title="Weekly totals">
             <UnpaidShareRows rows={[...report.trendWeeks].reverse()} />

@@ -67,5 +67,5 @@ function describeComparison({ range, differenceCents }, { formatMoney, formatRan
 }
 
 const styles = StyleSheet.create({
-  tile: { margin: -SPACING.sm, padding: SPACING.sm, borderRadius: RADIUS.tile },
+  tile: { gap: 2, margin: -SPACING.sm, padding: SPACING.sm, borderRadius: RADIUS.tile },
 });

@@ -1,7 +1,11 @@
 import { memo } from 'react';
 import { LineChart } from 'react-native-gifted-charts';
 
-import { AXIS_SECTION_COUNT, calculateMovingAverage } from 'domain/report/trend';
+import {
+  AVERAGE_WEEK_COUNT,
+  AXIS_SECTION_COUNT,
+  calculateMovingAverage,
+} from 'domain/report/trend';
 import useColors from 'hooks/useColors';
 
 import { getPointSpacing, PLOT_HEIGHT, PLOT_INSET, PLOT_TOP } from './plotLayout';
@@ -16,12 +20,14 @@ function TrendLine({ values, maxValue, width, hasAverage }) {
   const colors = useColors();
   const lineColor = colors.chart.unpaid;
   const spacing = getPointSpacing(width, values.length);
-  const createPoint = (value) => ({ value });
+  // The plot ends at the zero rule, which would cut a dot in half.
+  const createPoint = (value) => ({ value, hideDataPoint: value === 0 });
 
   return (
     <LineChart
       data={values.map(createPoint)}
       data2={hasAverage ? calculateMovingAverage(values).map(createPoint) : undefined}
+      startIndex2={AVERAGE_WEEK_COUNT - 1}
       maxValue={maxValue}
       noOfSections={AXIS_SECTION_COUNT}
       width={width}
