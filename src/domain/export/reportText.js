@@ -74,7 +74,7 @@ function listHeadlines({ totals: { all, unpaid }, comparison, effectiveRate }, f
 
 function describeChange({ range, differenceCents }, { formatMoney, formatRange }) {
   const sign = differenceCents > 0 ? '+' : '';
-  return `Change from ${formatRange(range)}: ${sign}${formatMoney(differenceCents)}`;
+  return `Compared with ${formatRange(range)}: ${sign}${formatMoney(differenceCents)}`;
 }
 
 function listClasses(totals, formatter) {
