@@ -51,7 +51,7 @@ export default function BackupCard() {
       tone={dateText ? 'success' : 'warning'}
       title="Back up"
       subtitle={statusText}
-      message="One file with your entries, clients, projects, audits and settings. It is not encrypted, so keep it somewhere private, away from this phone."
+      message="One file with your entries, clients, projects, audits and settings. It is not encrypted, so keep it in a private place off this phone."
     >
       {progress !== null && <Progress label="Preparing the backup" fraction={progress} />}
       <ExportButtons onExport={exportBackup} />

@@ -36,7 +36,7 @@ export default function RestoreCard({ isMainAction, onFileChecked }) {
 
   return (
     <ActionCard
-      icon="refresh"
+      icon="refresh-circle"
       tone="info"
       title="Restore"
       subtitle="From a backup file"
