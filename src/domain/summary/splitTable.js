@@ -1,5 +1,5 @@
 // About a third of a page, which bounds the space left empty above a page break.
-const MAX_LINE_COUNT = 20;
+const MAX_LINE_COUNT = 17;
 const CHARACTERS_PER_LINE = 50;
 const ROW_PADDING_LINE_COUNT = 0.6;
 

@@ -57,7 +57,7 @@ h1 { font-size: 25pt; line-height: 1.2; letter-spacing: -0.6pt; }
 dl { display: grid; grid: repeat(3, auto) / auto-flow 1fr; column-gap: 6pt; margin-top: 11pt; }
 dl div { display: contents; }
 dt, dd { padding-left: 10pt; font-size: 8.5pt; line-height: 1.3; color: ${secondary}; }
-dt { position: relative; }
+dt { position: relative; padding-right: 6pt; }
 dt::before, h2::before {
   content: "";
   width: 6pt;
@@ -70,7 +70,7 @@ dd { margin-top: 2pt; white-space: nowrap; }
 dd.time:last-child { grid-row: span 2; }
 dd.time { font-size: 12.5pt; font-weight: 700; letter-spacing: -0.2pt; color: ${text}; }
 
-section { margin-top: 20pt; }
+section { margin-top: 16pt; }
 h2 { display: flex; align-items: center; gap: 4pt; margin-bottom: 6pt; font-size: 12pt; }
 .block + .block { margin-top: 8pt; }
 .scope { padding: 0 10pt; }
@@ -82,7 +82,7 @@ table { width: 100%; table-layout: fixed; border-spacing: 0; }
 col.date { width: 88pt; }
 col.figure { width: 76pt; }
 col.figure + col { width: calc(${Math.max(maxFigureLength, MIN_FIGURE_LENGTH)}ch + 16pt); }
-th, td { padding: 3.5pt 0 3.5pt 10pt; text-align: left; vertical-align: baseline; }
+th, td { padding: 3pt 0 3pt 10pt; text-align: left; vertical-align: baseline; }
 th { background: ${background}; font-size: 8pt; font-weight: 600; color: ${secondary}; }
 th:first-child { border-radius: 4pt 0 0 4pt; }
 th:last-child { border-radius: 0 4pt 4pt 0; }
@@ -98,7 +98,7 @@ td.date, bdi { color: ${secondary}; }
 bdi { margin-left: 3pt; font-weight: 400; }
 .total td { border-top: 0.75pt solid ${text}; font-weight: 700; }
 
-footer { margin-top: 18pt; padding: 0 10pt; font-size: 8pt; color: ${secondary}; }
+footer { margin-top: 14pt; padding: 0 10pt; font-size: 8pt; color: ${secondary}; }
 `;
 }
 
