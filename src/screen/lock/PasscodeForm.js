@@ -43,8 +43,7 @@ export default function PasscodeForm({
   const { haptics } = useServices();
   const { top, bottom } = useSafeAreaInsets();
   const { height, fontScale } = useLayout();
-  const sizes =
-    height / Math.max(fontScale, 1) < MIN_REGULAR_HEIGHT ? COMPACT_SIZES : REGULAR_SIZES;
+  const sizes = height < MIN_REGULAR_HEIGHT ? COMPACT_SIZES : REGULAR_SIZES;
   const [digits, setDigits] = useState('');
   const [rejectionCount, setRejectionCount] = useState(0);
 
