@@ -40,6 +40,13 @@ describe('picking a file', () => {
     expect(screen.getByRole('button', { name: 'Choose a CSV file' })).toBeOnTheScreen();
   });
 
+  test('explains how to get a tracker’s file', async () => {
+    await renderApp();
+    await pressButton('Import from another tracker');
+    await pressButton('Harvest');
+    expect(screen.getByText(/run the Detailed time report/)).toBeOnTheScreen();
+  });
+
   test('shows no error when the picker is cancelled', async () => {
     await renderApp();
     await pressButton('Import from another tracker');

@@ -1,4 +1,5 @@
 import { CSV_COLUMNS } from '../export/csv';
+import { findHeaderUnit } from './cells/duration';
 import { normalizeValue, parseName } from './cells/text';
 import { splitTimestamp } from './cells/time';
 import { HEADER_NAMES } from './headerNames';
@@ -47,6 +48,13 @@ export function matchColumns(headers) {
   const columns = {};
   for (const [name, field] of FIELD_BY_NAME) {
     columns[field] ??= findColumnIndex(name);
+  }
+  // "Hours" beside "Minutes" may be two parts of one duration, so the user has to choose.
+  const durationUnits = candidates
+    .filter(({ name }) => FIELD_BY_NAME.get(name) === 'duration')
+    .map(({ name }) => findHeaderUnit(name));
+  if (!durationUnits.includes(null) && new Set(durationUnits).size > 1) {
+    columns.duration = undefined;
   }
   // "Time" alone can be a duration. Beside a duration column it is the time of day.
   if (columns.duration !== undefined) {

@@ -1,17 +1,14 @@
 import Button from 'component/button/Button';
 import Notice from 'component/card/Notice';
-import IconTile from 'component/icon/IconTile';
 import EmptyState from 'component/layout/EmptyState';
 import Progress from 'component/layout/Progress';
 import Screen from 'component/layout/Screen';
-import Section from 'component/layout/Section';
-import Row from 'component/row/Row';
-import RowGroup from 'component/row/RowGroup';
 import { MAX_IMPORT_BYTES } from 'constants/limits';
 import { parseTable } from 'domain/import/table';
 import useAsyncAction from 'hooks/useAsyncAction';
 import useFilePicker from 'hooks/useFilePicker';
 
+import SourcesSection from './SourcesSection';
 import useProgress from './useProgress';
 
 const PICKER_OPTIONS = {
@@ -21,29 +18,6 @@ const PICKER_OPTIONS = {
   notUtf8Message:
     'This file is not a UTF-8 CSV. Export it again as CSV, or save it from your spreadsheet as CSV UTF-8.',
 };
-
-const SOURCES = [
-  {
-    name: 'Toggl Track',
-    icon: 'power',
-    tone: 'goodwill',
-    steps: 'Reports › Detailed › Export › CSV',
-  },
-  { name: 'Clockify', icon: 'time', tone: 'info', steps: 'Reports › Detailed › Export › CSV' },
-  {
-    name: 'Harvest',
-    icon: 'leaf',
-    tone: 'warning',
-    steps: 'Reports › Detailed time › Export › CSV',
-  },
-  { name: 'Kimai', icon: 'stopwatch', tone: 'success', steps: 'My times › Export › CSV' },
-  {
-    name: 'A spreadsheet',
-    icon: 'grid',
-    tone: 'primary',
-    steps: 'Dates and durations, saved as CSV UTF-8',
-  },
-];
 
 /** Says where to get a file, then picks and parses it. */
 export default function FileStep({ onFileParsed }) {
@@ -76,18 +50,7 @@ export default function FileStep({ onFileParsed }) {
         title="Bring your history"
         message="See what past unpaid work has cost you. You review the file first, and it stays on this phone."
       />
-      <Section title="Where to get the file" isMinor>
-        <RowGroup>
-          {SOURCES.map(({ name, icon, tone, steps }) => (
-            <Row
-              key={name}
-              leading={<IconTile icon={icon} tone={tone} size={38} />}
-              title={name}
-              subtitle={steps}
-            />
-          ))}
-        </RowGroup>
-      </Section>
+      <SourcesSection />
     </Screen>
   );
 }

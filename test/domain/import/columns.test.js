@@ -14,6 +14,7 @@ test.each([
   [['Rate', 'Hourly rate'], { rate: 1 }],
   [['Email', 'User'], { person: 1 }],
   [['Hours Rounded', 'Cost Rate', 'Project Code', 'constructor'], {}],
+  [['Hours', 'Minutes'], {}],
   [['Date', 'Time'], { date: 0 }],
   [['Time', 'Hours'], { startTime: 0, duration: 1 }],
 ])('matches the headers %j', (headers, expected) => {
