@@ -44,9 +44,9 @@ export async function importEntries(data, { parsedFile, answers, onProgress }, c
     onBuildProgress,
   );
   return {
-    clients: { put: plan.newClients },
-    projects: { put: plan.newProjects },
-    activities: { put: activities },
+    clients: { add: plan.newClients },
+    projects: { add: plan.newProjects },
+    activities: { add: activities },
   };
 }
 
@@ -56,20 +56,20 @@ export async function importEntries(data, { parsedFile, answers, onProgress }, c
  */
 export function undoImport(data, { clients, projects, activities }) {
   const listIds = (records) => records.map((record) => record.id);
-  const activityIds = new Set(listIds(activities.put));
+  const activityIds = new Set(listIds(activities.add));
   const keptActivities = listAllActivities(data.activityLog).filter(
     (activity) => !activityIds.has(activity.id),
   );
 
   const usedProjectIds = new Set(keptActivities.map((activity) => activity.projectId));
-  const projectIds = new Set(listIds(projects.put).filter((id) => !usedProjectIds.has(id)));
+  const projectIds = new Set(listIds(projects.add).filter((id) => !usedProjectIds.has(id)));
   const keptProjects = data.projects.filter((project) => !projectIds.has(project.id));
 
   const usedClientIds = new Set(
     [...keptActivities, ...keptProjects].map(({ clientId }) => clientId),
   );
   return {
-    clients: { remove: listIds(clients.put).filter((id) => !usedClientIds.has(id)) },
+    clients: { remove: listIds(clients.add).filter((id) => !usedClientIds.has(id)) },
     projects: { remove: [...projectIds] },
     activities: { remove: [...activityIds] },
   };

@@ -7,7 +7,7 @@ import { updateSettings } from 'domain/settings';
 import useCommand from 'hooks/useCommand';
 import useData from 'hooks/useData';
 import useFileExport from 'hooks/useFileExport';
-import useProgress from 'screen/import/useProgress';
+import useProgress from 'hooks/useProgress';
 import { getLocalDate } from 'utils/calendar';
 
 import ActionCard from './ActionCard';

@@ -7,7 +7,7 @@ import { planRestore } from 'domain/backup/restore';
 import useAsyncAction from 'hooks/useAsyncAction';
 import useData from 'hooks/useData';
 import useFilePicker from 'hooks/useFilePicker';
-import useProgress from 'screen/import/useProgress';
+import useProgress from 'hooks/useProgress';
 import { splitProgress } from 'utils/batches';
 
 import ActionCard from './ActionCard';

@@ -2,14 +2,14 @@ import Button from 'component/button/Button';
 import Notice from 'component/card/Notice';
 import Progress from 'component/layout/Progress';
 import Section from 'component/layout/Section';
+import StepScreen from 'component/layout/StepScreen';
 import { useFeedback } from 'context/FeedbackContext';
 import { useFormatter } from 'context/FormatterContext';
 import { restoreBackup } from 'domain/backup/restore';
 import useAsyncAction from 'hooks/useAsyncAction';
 import useCommand from 'hooks/useCommand';
 import useData from 'hooks/useData';
-import StepScreen from 'screen/import/StepScreen';
-import useProgress from 'screen/import/useProgress';
+import useProgress from 'hooks/useProgress';
 import { convertToWallClock } from 'utils/wallClock';
 
 import ActionCard from './ActionCard';

@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 
 import Button from 'component/button/Button';
 import EmptyState from 'component/layout/EmptyState';
+import StepScreen from 'component/layout/StepScreen';
 import useAnnouncement from 'hooks/useAnnouncement';
-import StepScreen from 'screen/import/StepScreen';
 
 import RestoreCounts from './RestoreCounts';
 

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import Button from 'component/button/Button';
 import Avatar from 'component/icon/Avatar';
 import NameField from 'component/input/NameField';
+import StepScreen from 'component/layout/StepScreen';
 import { useFormatter } from 'context/FormatterContext';
 import { listActiveClients } from 'domain/clients';
 import { validateClientName } from 'domain/import/questions';
@@ -11,7 +12,6 @@ import useDiscardConfirmation from 'hooks/useDiscardConfirmation';
 import useForm from 'hooks/useForm';
 
 import QuestionOptions from './QuestionOptions';
-import StepScreen from './StepScreen';
 
 /** Asks for the client of the rows that name none: a known one, or a new one by name. */
 export default function ClientStep({

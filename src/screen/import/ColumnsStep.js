@@ -6,6 +6,7 @@ import Notice from 'component/card/Notice';
 import OptionDialog from 'component/dialog/OptionDialog';
 import Icon from 'component/icon/Icon';
 import Section from 'component/layout/Section';
+import StepScreen from 'component/layout/StepScreen';
 import Row from 'component/row/Row';
 import RowGroup from 'component/row/RowGroup';
 import {
@@ -19,7 +20,6 @@ import useDiscardConfirmation from 'hooks/useDiscardConfirmation';
 import { joinDetails } from 'utils/text';
 
 import { FIELD_OPTIONS } from './fieldOptions';
-import StepScreen from './StepScreen';
 
 /** Lists the file's columns with sample values, and lets the user assign a field to each. */
 export default function ColumnsStep({ file, initialColumns, onSubmit, onBack }) {

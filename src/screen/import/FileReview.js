@@ -3,13 +3,13 @@ import { useState } from 'react';
 import Notice from 'component/card/Notice';
 import EmptyState from 'component/layout/EmptyState';
 import Progress from 'component/layout/Progress';
+import StepScreen from 'component/layout/StepScreen';
 import { useFormatter } from 'context/FormatterContext';
 
 import ClientStep from './ClientStep';
 import QuestionStep from './QuestionStep';
 import { listFileQuestions } from './questionTexts';
 import ReviewStep from './ReviewStep';
-import StepScreen from './StepScreen';
 import useImportPlan from './useImportPlan';
 
 /** Asks what the file cannot settle, one question at a time, and then shows the review. */

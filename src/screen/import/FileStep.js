@@ -7,9 +7,9 @@ import { MAX_IMPORT_BYTES } from 'constants/limits';
 import { parseTable } from 'domain/import/table';
 import useAsyncAction from 'hooks/useAsyncAction';
 import useFilePicker from 'hooks/useFilePicker';
+import useProgress from 'hooks/useProgress';
 
 import SourcesSection from './SourcesSection';
-import useProgress from './useProgress';
 
 const PICKER_OPTIONS = {
   maxBytes: MAX_IMPORT_BYTES,

@@ -1,9 +1,9 @@
 import { useState } from 'react';
 
 import Button from 'component/button/Button';
+import StepScreen from 'component/layout/StepScreen';
 
 import QuestionOptions from './QuestionOptions';
-import StepScreen from './StepScreen';
 
 /** Asks one Question that has no default answer. */
 export default function QuestionStep({ file, question, onAnswer, onEditColumns, onBack }) {

@@ -6,6 +6,7 @@ import Notice from 'component/card/Notice';
 import IconTile from 'component/icon/IconTile';
 import EmptyState from 'component/layout/EmptyState';
 import Progress from 'component/layout/Progress';
+import StepScreen from 'component/layout/StepScreen';
 import Row from 'component/row/Row';
 import RowGroup from 'component/row/RowGroup';
 import { ROUTES } from 'constants/routes';
@@ -17,10 +18,8 @@ import useAnnouncement from 'hooks/useAnnouncement';
 import useAsyncAction from 'hooks/useAsyncAction';
 import useCommand from 'hooks/useCommand';
 import useData from 'hooks/useData';
+import useProgress from 'hooks/useProgress';
 import { joinDetails } from 'utils/text';
-
-import StepScreen from './StepScreen';
-import useProgress from './useProgress';
 
 const UNDO_CONFIRMATION = {
   title: 'Undo the import?',
@@ -39,7 +38,7 @@ export default function ResultStep({ file, change, onUndone }) {
   const [importedLog] = useState(activityLog);
   const [undoProgress, setUndoProgress] = useProgress();
 
-  const activities = change.activities.put;
+  const activities = change.activities.add;
   const { range, durationSec, unclassifiedCount } = useMemo(
     () => ({
       ...summarizeEntries(activities),

@@ -1,17 +1,17 @@
 import Button from 'component/button/Button';
 import Notice from 'component/card/Notice';
 import Progress from 'component/layout/Progress';
+import StepScreen from 'component/layout/StepScreen';
 import { useFormatter } from 'context/FormatterContext';
 import { importEntries } from 'domain/import/commands';
 import useAsyncAction from 'hooks/useAsyncAction';
 import useCommand from 'hooks/useCommand';
+import useProgress from 'hooks/useProgress';
 import { splitProgress } from 'utils/batches';
 
 import ChoicesSection from './ChoicesSection';
 import PlanSummary from './PlanSummary';
 import PreviewSection from './PreviewSection';
-import StepScreen from './StepScreen';
-import useProgress from './useProgress';
 
 /** Shows what an import would do, and stores it once the user confirms. */
 export default function ReviewStep({

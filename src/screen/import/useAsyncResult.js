@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 
-import useProgress from './useProgress';
+import useProgress from 'hooks/useProgress';
 
 /**
  * Runs `task` whenever its identity changes, and keeps the previous result until it finishes.

@@ -75,7 +75,7 @@ describe('undoImport', () => {
 
   test('keeps a new client that has been given another project', async () => {
     const change = await importer.importCsv([HEADER, '2026-03-02,1,A,,']);
-    await importer.runCommand(saveProject, { clientId: change.clients.put[0].id, name: 'Shop' });
+    await importer.runCommand(saveProject, { clientId: change.clients.add[0].id, name: 'Shop' });
     await importer.runCommand(undoImport, change);
     expect(importer.getData().clients).toMatchObject([{ name: 'A' }]);
   });

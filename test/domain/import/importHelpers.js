@@ -1,4 +1,4 @@
-import { listAllActivities } from 'domain/activityLog';
+import { listChronologically } from 'domain/activityLog';
 import { matchColumns } from 'domain/import/columns';
 import { importEntries } from 'domain/import/commands';
 import { parseEntries } from 'domain/import/entries';
@@ -26,7 +26,7 @@ export async function createImporter(store = createFakeStore()) {
     store,
     getData,
     runCommand,
-    listActivities: () => listAllActivities(getData().activityLog),
+    listActivities: () => listChronologically(getData().activityLog.days),
     planCsv: async (csv, answers) =>
       planImport(getData(), await buildInput(csv, answers), createCommandContext()),
     importCsv: async (csv, answers) => runCommand(importEntries, await buildInput(csv, answers)),

@@ -60,7 +60,7 @@ const VARIANTS = [
 async function importSample(name) {
   const importer = await createImporter();
   const change = await importer.importCsv(readFixture(name), ANSWERS);
-  return { activities: change.activities.put, clients: change.clients.put };
+  return { activities: change.activities.add, clients: change.clients.add };
 }
 
 /** Reduces a file's plan to what no variant may change. */

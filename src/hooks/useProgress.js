@@ -4,7 +4,7 @@ const STEP_COUNT = 50;
 
 /**
  * State for a fraction from 0 to 1, or null while idle. It moves in coarse steps, because a long
- * import reports thousands of times and each change renders the screen.
+ * task reports thousands of times and each change renders the screen.
  */
 export default function useProgress() {
   const [progress, setProgress] = useState(null);

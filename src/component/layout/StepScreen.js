@@ -2,8 +2,9 @@ import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import Screen from 'component/layout/Screen';
 import { DOUBLE_TAP_MS, SPACING } from 'constants/tokens';
+
+import Screen from './Screen';
 
 const BACK_ACTION_TYPES = ['GO_BACK', 'POP'];
 const MAX_FILE_NAME_LENGTH = 32;
