@@ -14,13 +14,14 @@ export function simulateFontScale() {
   reportFontScale();
   Dimensions.addEventListener('change', reportFontScale);
 
-  const scaledElements = new WeakSet();
+  // React overwrites a scaled size when the text's own size changes.
+  const scaledSizes = new WeakMap();
   new MutationObserver(() => {
     for (const element of document.querySelectorAll(TEXT_SELECTOR)) {
-      if (!scaledElements.has(element)) scaleText(element, fontScale);
-      scaledElements.add(element);
+      if (scaledSizes.get(element) !== element.style.fontSize) scaleText(element, fontScale);
+      scaledSizes.set(element, element.style.fontSize);
     }
-  }).observe(document.body, { childList: true, subtree: true });
+  }).observe(document.body, { childList: true, subtree: true, attributeFilter: ['style'] });
 }
 
 function scaleText(element, fontScale) {

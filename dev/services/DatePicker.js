@@ -34,7 +34,7 @@ export default function DatePicker({
 
 const inputStyle = {
   boxSizing: 'border-box',
-  width: '100%',
+  margin: '4px 20px',
   minHeight: 56,
   padding: '0 16px',
   borderWidth: 1.5,

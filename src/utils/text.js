@@ -3,7 +3,7 @@ export function joinDetails(...parts) {
   return parts.filter(Boolean).join(' · ');
 }
 
-/** Replaces spaces with no-break spaces, so that a figure and its unit stay on one line. */
-export function preventLineBreaks(text) {
-  return text.replaceAll(' ', '\u00a0');
+/** Joins each number to its unit of time with a no-break space, so that they wrap together. */
+export function bindTimeUnits(text) {
+  return text.replace(/(\d) (h|min|s)\b/g, '$1\u00a0$2');
 }

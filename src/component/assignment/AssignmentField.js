@@ -43,9 +43,9 @@ function getRowProps({ clients, projects }, { clientId, projectId }) {
   const client = findById(clients, clientId);
   const title = getClientName(client);
   const subtitle = joinDetails(
-    getProjectName(projects, projectId),
-    findById(projects, projectId)?.status === 'closed' && 'Closed project',
     client?.archived && 'Archived client',
+    findById(projects, projectId)?.status === 'closed' && 'Closed project',
+    getProjectName(projects, projectId),
   );
   return {
     leading: <Avatar name={title} />,

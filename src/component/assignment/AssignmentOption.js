@@ -6,10 +6,14 @@ import Icon from 'component/icon/Icon';
 import Row from 'component/row/Row';
 import { RADIUS, SPACING, TOUCH_TARGET_SIZE } from 'constants/tokens';
 import useColors from 'hooks/useColors';
+import useLayout from 'hooks/useLayout';
+
+const MIN_ROW_WIDTH = 150;
 
 /** A row of AssignmentPicker: one of a client's projects or, without `project`, the client. */
 export default function AssignmentOption({ client, project, isSelected, onSelect, onAddProject }) {
   const colors = useColors();
+  const { fontScale } = useLayout();
   const projectMarker = (
     <View style={styles.projectMarker}>
       <Icon name="return-down-forward" size={18} color={colors.secondary} />
@@ -27,7 +31,7 @@ export default function AssignmentOption({ client, project, isSelected, onSelect
         maxLines={3}
         accessory={isSelected && <Icon name="checkmark" color={colors.primary} />}
         onPress={onSelect}
-        style={styles.row}
+        style={[styles.row, { flexBasis: MIN_ROW_WIDTH * fontScale }]}
       />
       {!project && (
         <View style={styles.addProject}>
@@ -56,7 +60,6 @@ const styles = StyleSheet.create({
   row: {
     flexGrow: 1,
     flexShrink: 1,
-    flexBasis: '65%',
     minHeight: TOUCH_TARGET_SIZE,
     paddingHorizontal: SPACING.sm,
     paddingVertical: 6,

@@ -14,6 +14,7 @@ import useColors from 'hooks/useColors';
 import useDiscardConfirmation from 'hooks/useDiscardConfirmation';
 import useLayout from 'hooks/useLayout';
 
+import DoubleTapGuard from './DoubleTapGuard';
 import useDialogStack from './useDialogStack';
 
 const PADDING = 20;
@@ -102,6 +103,7 @@ export default function Dialog({
               </ButtonRow>
             </View>
           </Modal>
+          <DoubleTapGuard />
         </View>
       </KeyboardAvoidingView>
     </Portal>

@@ -9,7 +9,7 @@ import { useFormatter } from 'context/FormatterContext';
 import { calculateValueCents } from 'domain/valuation';
 import useData from 'hooks/useData';
 import { formatDuration } from 'utils/duration';
-import { joinDetails, preventLineBreaks } from 'utils/text';
+import { joinDetails } from 'utils/text';
 
 import Row from './Row';
 
@@ -21,7 +21,7 @@ export default function ActivityRow({ activity, title, shouldShowDate = true, ..
   const subtitle = joinDetails(
     shouldShowDate && formatRelativeDate(activity.localDate),
     category.label,
-    preventLineBreaks(formatDuration(activity.durationSec)),
+    formatDuration(activity.durationSec),
   );
   const value =
     activity.workClass !== WORK_CLASS.internal &&
@@ -35,7 +35,7 @@ export default function ActivityRow({ activity, title, shouldShowDate = true, ..
       leading={<IconTile icon={category.icon} />}
       title={title}
       subtitle={subtitle}
-      maxLines={2}
+      maxTitleLines={2}
       trailing={
         <View style={styles.trailing}>
           {value && (

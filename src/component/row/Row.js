@@ -21,6 +21,7 @@ export default function Row({
   subtitle,
   excerpt,
   maxLines,
+  maxTitleLines = maxLines,
   value,
   trailing,
   accessory,
@@ -42,7 +43,7 @@ export default function Row({
       {leading}
       <View style={styles.content}>
         <View style={[styles.titles, { flexBasis: MIN_TITLE_WIDTH * fontScale }]}>
-          <AppText variant="strong" tone={titleTone} numberOfLines={maxLines}>
+          <AppText variant="strong" tone={titleTone} numberOfLines={maxTitleLines}>
             {title}
           </AppText>
           {Boolean(subtitle) && (

@@ -2,6 +2,7 @@ import { StyleSheet, Text } from 'react-native';
 
 import { TYPOGRAPHY } from 'constants/tokens';
 import useColors from 'hooks/useColors';
+import { bindTimeUnits } from 'utils/text';
 
 /** Text in one of the TYPOGRAPHY variants. `color` names a palette color; `tone` overrides it. */
 export default function AppText({
@@ -11,6 +12,7 @@ export default function AppText({
   align,
   isTabular = false,
   style,
+  children,
   ...textProps
 }) {
   const colors = useColors();
@@ -23,7 +25,9 @@ export default function AppText({
         style,
       ]}
       {...textProps}
-    />
+    >
+      {typeof children === 'string' ? bindTimeUnits(children) : children}
+    </Text>
   );
 }
 

@@ -17,6 +17,7 @@ export default function ClientRow({ client, projectCount, unpaidCents }) {
     <Row
       leading={<Avatar name={client.name} />}
       title={client.name}
+      maxTitleLines={2}
       subtitle={joinDetails(
         projectCount === 0 ? 'No projects' : formatCount(projectCount, 'project'),
         client.rate === null ? 'default rate' : formatRate(client.rate),

@@ -11,6 +11,7 @@ import AppText from 'component/text/AppText';
 import { ROUTES } from 'constants/routes';
 import { useFeedback } from 'context/FeedbackContext';
 import { useFormatter } from 'context/FormatterContext';
+import useLayout from 'hooks/useLayout';
 import useTimerControls from 'hooks/useTimerControls';
 
 /** This month's unpaid value, and the two ways to record work. */
@@ -19,6 +20,7 @@ export default function HeadlineCard({ totals, timer }) {
   const formatter = useFormatter();
   const { askConfirmation } = useFeedback();
   const { stopTiming } = useTimerControls();
+  const hasRoomForIcons = useLayout().textWidth >= 355;
 
   async function offerToStopTimer() {
     const isConfirmed = await askConfirmation({
@@ -52,12 +54,12 @@ export default function HeadlineCard({ totals, timer }) {
       <ButtonRow>
         <Button
           label="Start timer"
-          icon="play"
+          icon={hasRoomForIcons && 'play'}
           onPress={timer ? offerToStopTimer : () => navigation.navigate(ROUTES.timer)}
         />
         <Button
           label="Add work"
-          icon="add"
+          icon={hasRoomForIcons && 'add'}
           variant="tonal"
           onPress={() => navigation.navigate(ROUTES.activityEdit)}
         />

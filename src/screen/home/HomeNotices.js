@@ -30,6 +30,7 @@ export default function HomeNotices({ awaitingSum }) {
           key={activity.id}
           leading={<IconTile icon="build" tone="danger" />}
           title="An entry needs its duration corrected"
+          maxLines={3}
           subtitle={joinDetails('Not counted yet', getAssignmentNames(data, activity).clientName)}
           onPress={() => navigation.navigate(ROUTES.activityEdit, { activityId: activity.id })}
         />

@@ -25,7 +25,7 @@ export default function ActivityActions({ activity, durationSec, form, onDeleted
   const confirmDelete = useSnackbarAction(async () => {
     const isConfirmed = await askConfirmation({
       title: 'Delete this entry?',
-      message: 'Its time and value leave your figures.',
+      message: 'It will no longer count in your figures.',
       confirmLabel: 'Delete',
       isDestructive: true,
     });
