@@ -104,6 +104,7 @@ export const activitySchema = v.object({
   rateOverride: v.nullable(amountSchema),
   rateApplied: amountSchema,
   note: noteSchema,
+  importKey: v.optional(idSchema),
   ...timestampEntries,
 });
 

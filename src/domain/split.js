@@ -19,14 +19,16 @@ export function getSplitError(activity, secondDurationSec) {
 }
 
 /** Returns two consecutive copies of `activity` whose durations add up to its own. */
-export function buildSplitParts(activity, secondDurationSec) {
+function buildSplitParts(activity, secondDurationSec) {
+  // Only the first part goes on standing for the imported row.
+  const { importKey, ...sharedFields } = activity;
   const startMs = Date.parse(activity.startedAt);
   const firstDurationSec = activity.durationSec - secondDurationSec;
   const displayOffset = getDisplayOffset(activity);
   return [
     { ...activity, ...buildTiming(startMs, firstDurationSec, displayOffset) },
     {
-      ...activity,
+      ...sharedFields,
       ...buildTiming(startMs + firstDurationSec * 1000, secondDurationSec, displayOffset),
       id: deriveSecondPartId(activity),
     },

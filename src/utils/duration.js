@@ -1,3 +1,4 @@
+export const MS_PER_MINUTE = 60_000;
 export const SECONDS_PER_HOUR = 3600;
 
 /**

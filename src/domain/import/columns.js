@@ -3,15 +3,16 @@ import { findHeaderUnit } from './cells/duration';
 import { normalizeValue, parseName } from './cells/text';
 import { splitTimestamp } from './cells/time';
 import { HEADER_NAMES } from './headerNames';
-import { createKeywordIndex, toKeyword } from './keywords';
+import { createKeywordIndex, normalizeKeyword } from './keywords';
 import { memoize } from './memoize';
 
 const FIELD_BY_NAME = createKeywordIndex(HEADER_NAMES);
 const BRACKETED_SUFFIX = /[([（](.*)[)\]）]/;
+const NON_HOURLY_UNIT = /\b(days?|daily|tag|jour|d[ií]a|giorno|dag|weeks?|months?|min|minutes?)\b/i;
 const SAMPLE_ROW_COUNT = 200;
 const SAMPLE_VALUE_COUNT = 3;
 
-const getHeaderName = (header) => toKeyword(header.replace(BRACKETED_SUFFIX, ''));
+const getHeaderName = (header) => normalizeKeyword(header.replace(BRACKETED_SUFFIX, ''));
 
 /** Returns the bracketed part of a header, which names its unit or currency, or ''. */
 export function getHeaderSuffix(header) {
@@ -39,7 +40,7 @@ export function matchColumns(headers) {
     .map((header, index) => ({
       index,
       name: getHeaderName(header),
-      isDecimal: /^de[cz]imal/.test(toKeyword(getHeaderSuffix(header))),
+      isDecimal: /^de[cz]imal/.test(normalizeKeyword(getHeaderSuffix(header))),
     }))
     // "Duration (decimal)" is rounded to 36 seconds, so "Duration (h)" takes precedence.
     .sort((first, second) => first.isDecimal - second.isDecimal || first.index - second.index);
@@ -56,6 +57,8 @@ export function matchColumns(headers) {
   if (!durationUnits.includes(null) && new Set(durationUnits).size > 1) {
     columns.duration = undefined;
   }
+  // "Rate (per day)" is not an hourly rate.
+  if (NON_HOURLY_UNIT.test(getHeaderSuffix(headers[columns.rate] ?? ''))) columns.rate = undefined;
   // "Time" alone can be a duration. Beside a duration column it is the time of day.
   if (columns.duration !== undefined) {
     columns.startTime ??= findColumnIndex('time');

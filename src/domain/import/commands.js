@@ -3,24 +3,28 @@ import { AppError } from 'utils/errors';
 
 import { buildActivity } from '../activities';
 import { listAllActivities } from '../activityLog';
+import { resolveRateByIds } from '../rates';
 import { activitySchema, validateRecord } from '../schemas';
 import { buildTiming } from '../timing';
 import { planImport } from './plan';
-import { isFileSettled } from './questions';
+import { hasRequiredAnswers } from './questions';
 
 function buildImportedActivity(settings, addition, context) {
-  const { entry, client, project, startMs, workClass, rateOverride } = addition;
+  const { entry, client, project, startMs, workClass, rateOverride, importKey } = addition;
   const fields = {
     clientId: client.id,
     projectId: project?.id ?? null,
     category: entry.category,
     workClass,
-    rateOverride,
     note: entry.note,
+    ...(importKey && { importKey }),
     ...buildTiming(startMs, entry.durationSec, entry.utcOffsetMinutes),
   };
   // The client and project may not be stored yet, so the rate is resolved against them directly.
   const rateSources = { settings, clients: [client], projects: project ? [project] : [] };
+  // A rate of 0 that is inherited anyway needs no override, which would keep a later rate from it.
+  const isInheritedZero = rateOverride === 0 && resolveRateByIds(rateSources, fields).rate === 0;
+  fields.rateOverride = isInheritedZero ? null : rateOverride;
   return validateRecord(activitySchema, buildActivity(rateSources, fields, context));
 }
 
@@ -31,7 +35,7 @@ function buildImportedActivity(settings, addition, context) {
 export async function importEntries(data, { parsedFile, answers, onProgress }, context) {
   const [onPlanProgress, onBuildProgress] = splitProgress(onProgress, 2);
   const plan = await planImport(data, { parsedFile, answers, onProgress: onPlanProgress }, context);
-  if (!isFileSettled(parsedFile, answers) || plan.additions.some(({ client }) => !client)) {
+  if (!hasRequiredAnswers(parsedFile, answers) || plan.additions.some(({ client }) => !client)) {
     throw new AppError('answers lacks a required answer', {
       userMessage: 'Answer the questions about this file first.',
     });

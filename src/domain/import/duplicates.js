@@ -1,15 +1,16 @@
 import { forEachInBatches, splitProgress } from 'utils/batches';
 import { addCalendarDays } from 'utils/calendar';
 import { indexById } from 'utils/collections';
+import { MS_PER_MINUTE } from 'utils/duration';
 import { normalizeName } from 'utils/names';
 
 import { filterDays } from '../activityFilter';
 import { flattenDays } from '../activityLog';
 import { getClientName } from '../clients';
 import { parseText } from './cells/text';
+import { getImportKey } from './importKey';
 import { memoize } from './memoize';
 
-const MS_PER_MINUTE = 60_000;
 // In a CSV these can't be told from a formula guard or a placeholder, so they are not compared.
 const NOTE_PREFIX = /^[\s'-]+/;
 
@@ -23,18 +24,15 @@ const hasClient = ({ client }) => client !== '';
  * that was edited, split or moved, and a duration that the export rounded.
  */
 const MATCH_RULES = [
+  { fields: ['importKey'], isApplicable: (row) => !hasStart(row) },
   { fields: ['start', 'client', 'durationSec', 'text'], isApplicable: hasStart },
   { fields: ['start', 'client', 'text'], isApplicable: hasStart },
-  { fields: ['start', 'client', 'durationSec'], isApplicable: hasStart },
+  { fields: ['start', 'hasRecordedStart', 'client', 'durationSec'], isApplicable: hasStart },
   {
     fields: ['start', 'durationSec', 'text'],
     isApplicable: (row) => hasStart(row) && (row.text !== '' || !hasClient(row)),
   },
   { fields: ['localDate', 'client', 'durationSec', 'text'], isApplicable: (row) => !hasStart(row) },
-  {
-    fields: ['localDate', 'durationSec', 'text'],
-    isApplicable: (row) => !hasStart(row) && !hasClient(row),
-  },
 ];
 
 function listNearbyActivities(activityLog, entries) {
@@ -48,22 +46,28 @@ function listNearbyActivities(activityLog, entries) {
 }
 
 /** Returns functions that reduce an entry or an activity to the fields of MATCH_RULES. */
-function createFingerprinters(data, isUtc) {
+function createFingerprinters(data, isUtc, answers) {
   const clientsById = indexById(data.clients);
   const projectsById = indexById(data.projects);
   const normalizeText = memoize(normalizeName);
 
   function fingerprintEntry(entry) {
+    const importKey = entry.importKey ?? getImportKey(entry, answers.clientName);
     const { startMs, utcOffsetMinutes } = entry;
     const note = entry.note.replace(NOTE_PREFIX, '');
     // A time is compared as the file writes it, so the phone's current zone has no effect.
     const offsetMinutes = isUtc ? 0 : utcOffsetMinutes;
+    // Without a start time, only the client tells one client's sheet from another's.
+    const fallbackClientName = startMs === null ? (answers.clientName ?? '') : '';
     return {
       entry,
+      importKey,
+      // An earlier import made up the start of an activity that has an importKey.
+      hasRecordedStart: importKey === undefined,
       start: startMs === null ? null : Math.floor(startMs / MS_PER_MINUTE) + offsetMinutes,
       localDate: entry.localDate,
       durationSec: entry.durationSec,
-      client: normalizeText(entry.clientName),
+      client: normalizeText(entry.clientName || fallbackClientName),
       text: `${normalizeText(entry.projectName)}\n${normalizeText(note)}`.trim(),
       isMatched: false,
     };
@@ -108,15 +112,16 @@ async function markMatches(rowFingerprints, storedFingerprints, { fields, isAppl
  * so identical rows in one file all count.
  * @param {import('../changes').AppData} data
  * @param {import('./entries').Entry[]} entries
+ * @param {import('./questions').Answers} answers
  * @param {(fraction: number) => void} [onProgress]
  * @returns {Promise<Set<import('./entries').Entry>>}
  */
-export async function findDuplicates(data, entries, onProgress) {
+export async function findDuplicates(data, entries, answers, onProgress) {
   const activities = listNearbyActivities(data.activityLog, entries);
   if (activities.length === 0) return new Set();
 
   const isUtc = entries.some((entry) => entry.isUtc);
-  const { fingerprintEntry, fingerprintActivity } = createFingerprinters(data, isUtc);
+  const { fingerprintEntry, fingerprintActivity } = createFingerprinters(data, isUtc, answers);
   const [onRowProgress, onStoredProgress, onMatchProgress] = splitProgress(onProgress, 3);
   const rows = [];
   const stored = [];

@@ -2,7 +2,7 @@ const COMBINING_MARKS = /[\u0300-\u036f]/g;
 const WORD_SEPARATORS = /[\s_\-–—.,:;!?/|*#'’"()[\]]+/g;
 
 /** Reduces text to lowercase words without accents or punctuation: "Durée?" gives "duree". */
-export function toKeyword(text) {
+export function normalizeKeyword(text) {
   return text
     .normalize('NFKD')
     .replace(COMBINING_MARKS, '')
@@ -19,7 +19,7 @@ export function toKeyword(text) {
 export function createKeywordIndex(synonymsByKey) {
   return new Map(
     Object.entries(synonymsByKey).flatMap(([key, synonyms]) =>
-      synonyms.split(',').map((synonym) => [toKeyword(synonym), key]),
+      synonyms.split(',').map((synonym) => [normalizeKeyword(synonym), key]),
     ),
   );
 }

@@ -2,6 +2,7 @@ import { forEachInBatches, splitProgress } from 'utils/batches';
 
 import { createClientDirectory } from './clientDirectory';
 import { findDuplicates } from './duplicates';
+import { getImportKey } from './importKey';
 import {
   getCurrencyAction,
   getGroupWorkClass,
@@ -20,6 +21,7 @@ import { SKIP_REASONS } from './skipReasons';
  * @property {object} [client] Missing until the client for rows without one is answered.
  * @property {object} [project]
  * @property {number} startMs
+ * @property {string} [importKey]
  * @property {?string} workClass
  * @property {?number} rateOverride
  *
@@ -60,6 +62,7 @@ async function resolveAdditions(data, { entries, answers, currencyActions, onPro
         entry,
         ...directory.resolveNames(clientName, projectName),
         startMs,
+        importKey: getImportKey(entry, answers.clientName),
         workClass: classGroup ? getGroupWorkClass(answers, classGroup) : entry.workClass,
         rateOverride: currencyActions.get(entry.currency) === 'ownRates' ? null : entry.rate,
       });
@@ -94,7 +97,7 @@ export async function planImport(data, { parsedFile, answers, onProgress }, cont
   const [onMatchProgress, onResolveProgress] = splitProgress(onProgress, 2);
   const personEntries = selectPersonEntries(parsedFile, answers);
   const validEntries = personEntries.filter((entry) => !entry.skipReason);
-  const duplicates = await findDuplicates(data, validEntries, onMatchProgress);
+  const duplicates = await findDuplicates(data, validEntries, answers, onMatchProgress);
   const newEntries = validEntries.filter((entry) => !duplicates.has(entry));
 
   const foreignCurrencies = listForeignCurrencies(newEntries, data.settings.currency);
@@ -109,6 +112,8 @@ export async function planImport(data, { parsedFile, answers, onProgress }, cont
   );
 
   const addedEntries = additions.map(({ entry }) => entry);
+  // These are duplicates only for the client that was answered, so that answer stays open.
+  const untimedDuplicates = [...duplicates].filter((entry) => entry.startMs === null);
   const otherPeopleRowCount = parsedFile.entries.length - personEntries.length;
   return {
     additions,
@@ -123,7 +128,9 @@ export async function planImport(data, { parsedFile, answers, onProgress }, cont
     questions: {
       foreignCurrencies,
       classGroups: listClassGroups(addedEntries),
-      clientlessRowCount: entries.filter((entry) => entry.clientName === '').length,
+      clientlessRowCount: [...entries, ...untimedDuplicates].filter(
+        (entry) => entry.clientName === '',
+      ).length,
     },
   };
 }

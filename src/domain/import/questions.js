@@ -67,7 +67,7 @@ export function validateClientName(name) {
 }
 
 /** Tells whether the questions that decide which rows are read, and how, all have answers. */
-export function isFileSettled({ ambiguities, people }, answers) {
+export function hasRequiredAnswers({ ambiguities, people }, answers) {
   const isPersonSettled = people.length < 2 || answers.person !== undefined;
   return isPersonSettled && ambiguities.every(({ format }) => answers[format] !== undefined);
 }

@@ -1,5 +1,6 @@
 import { MAX_DURATION_SEC } from 'constants/limits';
 import { addCalendarDays, getLocalDate } from 'utils/calendar';
+import { MS_PER_MINUTE } from 'utils/duration';
 import { convertToEpochMs, getUtcOffsetMinutes } from 'utils/wallClock';
 
 import { parseDate } from './cells/date';
@@ -10,7 +11,6 @@ import { createCellReader } from './columns';
 import { describeUnreadableCell, SKIP_REASONS } from './skipReasons';
 
 const MIDNIGHT = '00:00:00';
-const MS_PER_MINUTE = 60_000;
 const TOTALS_LABEL = /^((grand |sub-?)?tota+l|summe|gesamt)/;
 const BARE_12_HOUR_TIME = /^(0?[1-9]|1[0-2])([:.]\d\d)*$/;
 

@@ -18,5 +18,5 @@ export const SKIP_REASONS = {
 
 /** Returns the skip reason for a cell that cannot be parsed as `fieldLabel`. */
 export function describeUnreadableCell(fieldLabel, text) {
-  return `Can’t read the ${fieldLabel} “${text}”`;
+  return `Cannot read the ${fieldLabel} “${text}”`;
 }

@@ -85,7 +85,7 @@ function parseInChunks(text, { delimiter, newline }, visitRow, onProgress) {
     if (quoteError || isQuoteUnclosed) {
       const rowNumber = rowCount + (quoteError?.row ?? data.length) + 1;
       throw new AppError(`Malformed quoted cell in row ${rowNumber}`, {
-        userMessage: `Row ${rowNumber} has a quotation mark out of place, so the rows after it can’t be read. Correct it or export the file again.`,
+        userMessage: `Row ${rowNumber} has a quotation mark out of place, so the rows after it cannot be read. Correct it or export the file again.`,
       });
     }
     data.forEach((cells, index) => visitRow(cells, rowCount + index + 1));

@@ -49,7 +49,7 @@ export function listFileQuestions({ ambiguities, people }, answers, formatter) {
     return {
       label,
       title,
-      message: `The file doesn’t say how to read “${text}”. Your answer applies to every row.`,
+      message: `The file does not say how to read “${text}”. Your answer applies to every row.`,
       options: readings.map(({ option, value }) => ({
         value: option,
         label: optionLabels[option],
@@ -91,7 +91,7 @@ export function listCurrencyQuestions({ foreignCurrencies }, answers, { formatCo
           label: 'Use the file’s rates',
           description: 'Take the numbers as they are',
         },
-        { value: 'exclude', label: 'Leave out', description: 'Don’t import these rows' },
+        { value: 'exclude', label: 'Leave out', description: 'Do not import these rows' },
       ],
       value: getCurrencyAction(answers, currency),
       buildAnswers: (action) => ({

@@ -3,7 +3,7 @@ import { useCallback, useState } from 'react';
 import { useServices } from 'context/ServicesContext';
 import { parseEntries } from 'domain/import/entries';
 import { planImport } from 'domain/import/plan';
-import { isFileSettled } from 'domain/import/questions';
+import { hasRequiredAnswers } from 'domain/import/questions';
 import useData from 'hooks/useData';
 import { getUserMessage } from 'utils/errors';
 
@@ -29,7 +29,7 @@ export default function useImportPlan(table, columns, answers) {
 
   const planFile = useCallback(
     async (onProgress) => {
-      if (!parsedFile || !isFileSettled(parsedFile, answers)) return null;
+      if (!parsedFile || !hasRequiredAnswers(parsedFile, answers)) return null;
       return planImport(data, { parsedFile, answers, onProgress }, { now: new Date(), createId });
     },
     [data, parsedFile, answers, createId],

@@ -1,10 +1,12 @@
 import { assignColumn, getColumnsError, matchColumns } from 'domain/import/columns';
 import { HEADER_NAMES } from 'domain/import/headerNames';
-import { toKeyword } from 'domain/import/keywords';
+import { normalizeKeyword } from 'domain/import/keywords';
 import { parseTable } from 'domain/import/table';
 
 test('lists each header name once', () => {
-  const names = Object.values(HEADER_NAMES).flatMap((list) => list.split(',').map(toKeyword));
+  const names = Object.values(HEADER_NAMES).flatMap((list) =>
+    list.split(',').map(normalizeKeyword),
+  );
   expect(names.filter((name, index) => names.indexOf(name) !== index)).toEqual([]);
 });
 
@@ -38,4 +40,8 @@ test.each([
 ])('checks that the columns of %j suffice', async (text, expected) => {
   const table = await parseTable(text);
   expect(getColumnsError(table, matchColumns(table.headers))).toEqual(expected);
+});
+
+test('a rate per day is not taken as an hourly rate', () => {
+  expect(matchColumns(['Date', 'Hours', 'Rate (per day)'])).not.toHaveProperty('rate');
 });

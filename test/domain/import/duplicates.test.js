@@ -1,5 +1,6 @@
 import { updateActivity } from 'domain/activities';
 import { saveClient } from 'domain/clients';
+import { splitActivity } from 'domain/split';
 
 import { createFakeStore } from '../../fakeStore';
 import { createImporter } from './importHelpers';
@@ -74,13 +75,11 @@ test('recognizes a timed row after its client was renamed', async () => {
   expect(await listNewRowNumbers(importer, [TIMED_ROW])).toEqual([]);
 });
 
-test.each(['2026-03-02,9:00,1,,', '2026-03-02,,1,,Logo'])(
-  'recognizes "%s" whichever client it was given',
-  async (row) => {
-    const importer = await importRows([row], { clientName: 'Harbor' });
-    expect(await listNewRowNumbers(importer, [row], { clientName: 'Kiln' })).toEqual([]);
-  },
-);
+test('recognizes a row with a start time whichever client it was given', async () => {
+  const row = '2026-03-02,9:00,1,,';
+  const importer = await importRows([row], { clientName: 'Harbor' });
+  expect(await listNewRowNumbers(importer, [row], { clientName: 'Kiln' })).toEqual([]);
+});
 
 test.each([
   ['start', TIMED_ROW, '2026-03-02,23:31,1,Harbor,Logo'],
@@ -110,4 +109,40 @@ test.each([1, 2, 3, 4])('completes an import that was killed at write %d', async
   await importer.importCsv(csv);
   expect(importer.listActivities()).toHaveLength(250);
   expect(importer.getData().clients).toHaveLength(1);
+});
+
+describe('a row without a start time', () => {
+  test('is recognized after its activity was split', async () => {
+    const importer = await importRows([UNTIMED_ROW]);
+    const [{ id }] = importer.listActivities();
+    await importer.runCommand(splitActivity, {
+      id,
+      secondDurationSec: 600,
+      workClasses: [null, null],
+    });
+    expect(await listNewRowNumbers(importer, [UNTIMED_ROW])).toEqual([]);
+  });
+
+  test('is recognized after its client was renamed', async () => {
+    const importer = await importRows([UNTIMED_ROW]);
+    await importer.runCommand(saveClient, { id: importer.getData().clients[0].id, name: 'Port' });
+    expect(await listNewRowNumbers(importer, [UNTIMED_ROW])).toEqual([]);
+  });
+
+  test.each([
+    ['Harbor', []],
+    ['Kiln', [2]],
+  ])(
+    'or a client, imported for Harbor and then for %s, adds rows %j',
+    async (clientName, expected) => {
+      const rows = ['2026-03-02,,1,,Weekly call'];
+      const importer = await importRows(rows, { clientName: 'Harbor' });
+      expect(await listNewRowNumbers(importer, rows, { clientName })).toEqual(expected);
+    },
+  );
+
+  test('does not hide other work that really started at its assigned time', async () => {
+    const importer = await importRows([UNTIMED_ROW]);
+    expect(await listNewRowNumbers(importer, ['2026-03-02,09:00,1,Harbor,Icons'])).toEqual([2]);
+  });
 });

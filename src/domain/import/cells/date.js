@@ -2,7 +2,7 @@ import { isExists } from 'date-fns/isExists';
 
 import { addCalendarDays, getLocalDate } from 'utils/calendar';
 
-import { createKeywordIndex, toKeyword } from '../keywords';
+import { createKeywordIndex, normalizeKeyword } from '../keywords';
 
 const MONTH_BY_NAME = createKeywordIndex({
   1: 'jan, january, januar, janv, janvier, ene, enero, gen, gennaio, janeiro, januari',
@@ -27,7 +27,7 @@ export const DATE_ORDERS = ['dayFirst', 'monthFirst'];
 
 // The last name is the month, since a leading weekday can look like one ("mar" for martes).
 function findMonth(text) {
-  const names = toKeyword(text).match(/[a-z]+/g) ?? [];
+  const names = normalizeKeyword(text).match(/[a-z]+/g) ?? [];
   return MONTH_BY_NAME.get(names.findLast((name) => MONTH_BY_NAME.has(name)));
 }
 

@@ -1,6 +1,6 @@
 import { SECONDS_PER_HOUR } from 'utils/duration';
 
-import { createKeywordIndex, toKeyword } from '../keywords';
+import { createKeywordIndex, normalizeKeyword } from '../keywords';
 import { parseNumber } from './number';
 
 const SECONDS_PER_UNIT = { hours: SECONDS_PER_HOUR, minutes: 60, seconds: 1 };
@@ -18,7 +18,7 @@ export const DURATION_UNITS = Object.keys(SECONDS_PER_UNIT);
 
 /** Returns the unit that a header such as "Hours" or "Duration (min)" names, or null. */
 export function findHeaderUnit(header) {
-  const keywords = toKeyword(header).split(' ');
+  const keywords = normalizeKeyword(header).split(' ');
   return keywords.map((keyword) => UNIT_BY_KEYWORD.get(keyword)).find(Boolean) ?? null;
 }
 

@@ -1,6 +1,6 @@
 import { WORK_CLASSES } from 'constants/workClasses';
 
-import { createKeywordIndex, toKeyword } from '../keywords';
+import { createKeywordIndex, normalizeKeyword } from '../keywords';
 
 const BILLING_STATUS_BY_KEYWORD = createKeywordIndex({
   billable: `yes, y, true, 1, 1.0, x, ✓, billable, ja, j, wahr, oui, vrai, sí, verdadero, vero, sim,
@@ -11,7 +11,7 @@ const BILLING_STATUS_BY_KEYWORD = createKeywordIndex({
 
 const WORK_CLASS_BY_KEYWORD = new Map(
   WORK_CLASSES.flatMap(({ value, label, shortLabel }) =>
-    [value, label, shortLabel].map((name) => [toKeyword(name), value]),
+    [value, label, shortLabel].map((name) => [normalizeKeyword(name), value]),
   ),
 );
 
@@ -30,16 +30,18 @@ const CATEGORY_BY_KEYWORD = createKeywordIndex({
 
 /** Parses a Billable cell. Returns 'billable', 'nonBillable', or null for an unknown word. */
 export function parseBillingStatus(text) {
-  return text === '' ? 'nonBillable' : (BILLING_STATUS_BY_KEYWORD.get(toKeyword(text)) ?? null);
+  return text === ''
+    ? 'nonBillable'
+    : (BILLING_STATUS_BY_KEYWORD.get(normalizeKeyword(text)) ?? null);
 }
 
 /** Returns the work class whose value or label is `text`, or null. */
 export function parseWorkClass(text) {
-  return WORK_CLASS_BY_KEYWORD.get(toKeyword(text)) ?? null;
+  return WORK_CLASS_BY_KEYWORD.get(normalizeKeyword(text)) ?? null;
 }
 
 /** Returns the first category that a word of `text` names, or null. */
 export function findCategory(text) {
-  const keywords = toKeyword(text).split(' ');
+  const keywords = normalizeKeyword(text).split(' ');
   return keywords.map((keyword) => CATEGORY_BY_KEYWORD.get(keyword)).find(Boolean) ?? null;
 }

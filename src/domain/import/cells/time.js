@@ -1,5 +1,7 @@
 const TIME_PATTERN =
   /^(\d{1,2})(?:[:.h]?([0-5]\d))?(?:[:.]([0-5]\d)(?:[.,]\d+)?)? ?(?:([ap])\.? ?m?\.?|h|uhr)?$/;
+// A spreadsheet's 0.25 is a quarter of a day, whereas a clock's is 25 minutes past midnight.
+const DAY_FRACTION_PATTERN = /^0\.\d+$/;
 const UTC_OFFSET_SUFFIX = /(?: ?(?:z|utc|gmt)| ?([+-])(0\d|1[0-4]):?([0-5]\d)?)$/;
 const DATE_AND_TIME_PATTERN = /^(.*?\d\.?)(?:t|,? | at )(\d{1,2}:\d{2}.*)$/;
 
@@ -9,7 +11,7 @@ const DATE_AND_TIME_PATTERN = /^(.*?\d\.?)(?:t|,? | at )(\d{1,2}:\d{2}.*)$/;
  */
 export function parseTime(text) {
   const match = TIME_PATTERN.exec(text);
-  if (!match) return null;
+  if (!match || DAY_FRACTION_PATTERN.test(text)) return null;
   const [, hourDigits, minutes = '00', seconds = '00', meridiem] = match;
   let hours = Number(hourDigits);
   if (meridiem) {

@@ -34,3 +34,7 @@ test.each([
 ])('splits the timestamp "%s"', (text, dateText, timeText, utcOffsetMinutes) => {
   expect(splitTimestamp(text)).toEqual({ dateText, timeText, utcOffsetMinutes });
 });
+
+test('a fraction of a day is not read as minutes past midnight', () => {
+  expect(parseTime('0.25')).toBeNull();
+});
