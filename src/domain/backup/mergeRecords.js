@@ -30,11 +30,29 @@ export function mergeNamedRecords(localRecords, backupRecords) {
 
   for (const record of backupRecords.filter(({ id }) => !mergedById.has(id))) {
     const id = findMatchingId(record) ?? record.id;
-    if (id !== record.id) idAliases.set(record.id, id);
-    if (isMissingOrNewer(record, mergedById.get(id))) mergedById.set(id, { ...record, id });
+    if (id === record.id) {
+      mergedById.set(id, record);
+    } else {
+      idAliases.set(record.id, id);
+      mergedById.set(id, mergeNameMatch(mergedById.get(id), record));
+    }
     if (isActive(record)) activeIdByName.set(getNameKey(record), id);
   }
   return { records: [...mergedById.values()], idAliases };
+}
+
+// The two were created separately, so a field that the later one leaves empty was never cleared.
+// A client added by name on a new phone must not erase the rate and note in the backup.
+function mergeNameMatch(localRecord, backupRecord) {
+  const [earlier, later] = isMissingOrNewer(backupRecord, localRecord)
+    ? [localRecord, backupRecord]
+    : [backupRecord, localRecord];
+  const filledEntries = Object.entries(later).filter(([, value]) => value !== null && value !== '');
+  const combined = { ...earlier, ...Object.fromEntries(filledEntries), id: localRecord.id };
+  const isUnchanged = Object.keys(combined).every(
+    (field) => combined[field] === localRecord[field],
+  );
+  return isUnchanged ? localRecord : combined;
 }
 
 function updateLocalRecords(localRecords, backupById) {

@@ -5,6 +5,7 @@ import { AppError } from 'utils/errors';
 
 import { listAllActivities } from '../activityLog';
 import { findActiveAudit, getAuditState } from '../audit';
+import { reviseRecord } from '../changes';
 import { isMissingOrNewer, mergeNamedRecords } from './mergeRecords';
 
 /**
@@ -31,7 +32,7 @@ export async function planRestore(data, { backup, onProgress }, { now }) {
     activities: indexById(listAllActivities(data.activityLog)),
   };
   const { clients, projects, reassignActivity } = mergeAssignments(data, backup);
-  const audits = listAuditsToStore(data.audits, backup.audits, getLocalDate(now));
+  const audits = listAuditsToStore(data.audits, backup.audits, now);
   const activities = [];
   await forEachInBatches(
     backup.activities,
@@ -100,7 +101,8 @@ function mergeAssignments(data, backup) {
   };
 }
 
-function listAuditsToStore(localAudits, backupAudits, today) {
+function listAuditsToStore(localAudits, backupAudits, now) {
+  const today = getLocalDate(now);
   const localById = indexById(localAudits);
   const localActiveAudit = findActiveAudit(localAudits, today);
   const audits = backupAudits.filter(
@@ -110,7 +112,7 @@ function listAuditsToStore(localAudits, backupAudits, today) {
   const activeAudit = localActiveAudit ?? findActiveAudit(audits, today);
   return audits.map((audit) => {
     const isSecondActive = audit !== activeAudit && getAuditState(audit, today) === 'active';
-    return isSecondActive ? { ...audit, state: 'cancelled' } : audit;
+    return isSecondActive ? reviseRecord(audit, { state: 'cancelled' }, now) : audit;
   });
 }
 

@@ -222,7 +222,10 @@ describe('audits', () => {
   test("the phone's active one stays the only active one", async () => {
     const data = await restoreDataset({ audits: [localAudit] }, { audits: [backupAudit] });
 
-    expect(data.audits).toEqual([localAudit, { ...backupAudit, state: 'cancelled' }]);
+    expect(data.audits).toEqual([
+      localAudit,
+      { ...backupAudit, state: 'cancelled', updatedAt: NOW.toISOString() },
+    ]);
   });
 
   test("the backup cannot cancel the phone's active one", async () => {
@@ -296,4 +299,13 @@ test('the plan counts added and updated records', async () => {
     activities: { addedCount: 1, updatedCount: 1 },
     clients: { addedCount: 0, updatedCount: 0 },
   });
+});
+
+test('a client added by name on a new phone gains the rate and note in the backup', async () => {
+  const data = await restoreDataset(
+    { clients: [createClient({ id: 'new-phone', updatedAt: LATER })] },
+    { clients: [createClient({ rate: 90, note: 'Pays late' })] },
+  );
+
+  expect(data.clients).toMatchObject([{ id: 'new-phone', rate: 90, note: 'Pays late' }]);
 });
