@@ -46,7 +46,7 @@ export default [
     performSteps: (page) => tapButtons(page, 'Export it'),
   },
   { name: 'app-newer-version', getDataset: () => ({ rawEntries: { schemaVersion: '2' } }) },
-  { name: 'app-render-error', getDataset: addActivity({ time: '13:00', category: 'unknown' }) },
+  { name: 'app-render-error', getDataset: addActivity({ localDate: 'invalid' }) },
   {
     name: 'app-read-failure',
     preparePage: (page) =>

@@ -130,6 +130,7 @@ export function createDatabase(store) {
     /** Resolves to the raw text of every corrupt or quarantined value, by key. */
     readDamagedTexts: () => enqueueTask(readDamagedTexts),
     deleteAllData: () => enqueueTask(deleteAllData),
+    waitUntilIdle: () => enqueueTask(() => {}),
   };
 }
 

@@ -16,11 +16,12 @@ export async function readStore(store) {
   const values = new Map();
   const corruptTexts = new Map();
   const failedKeys = [];
+  const internId = createInterner();
 
   async function readKey(key) {
     const text = await store.get(key);
     if (text === null) return;
-    const value = parseStoredValue(key, text);
+    const value = parseStoredValue(key, text, internId);
     if (value === undefined) corruptTexts.set(key, text);
     else values.set(key, value);
   }
@@ -28,4 +29,15 @@ export async function readStore(store) {
   const keys = [...Object.values(KEYS), ...allKeys.filter(isChunkKey)];
   await Promise.all(keys.map((key) => readKey(key).catch(() => failedKeys.push(key))));
   return { values, corruptTexts, failedKeys, hasQuarantine: allKeys.some(isQuarantineKey) };
+}
+
+// Returns a function that maps equal values to the first instance it was given.
+function createInterner() {
+  const instances = new Map();
+  return function internValue(value) {
+    const instance = instances.get(value);
+    if (instance !== undefined) return instance;
+    instances.set(value, value);
+    return value;
+  };
 }

@@ -14,6 +14,7 @@ async function createDamagedStore(damagedEntries, dataset) {
 test.each([
   ['activities', TRUNCATED_TEXT],
   ['activities:4', '[null]'],
+  ['activities', '[{"category":"call","workClass":"bill?ble"}]'],
   ['clients', '{}'],
   ['projects', '[1]'],
   ['audit', 'null'],
