@@ -13,6 +13,7 @@ import { print } from 'services/device/print';
 import { screenPrivacy } from 'services/device/screenPrivacy';
 import { share } from 'services/device/share';
 import { store } from 'services/device/store';
+import { timeZone } from 'services/device/timeZone';
 
 import App from './App';
 
@@ -25,6 +26,7 @@ const services = {
   haptics,
   screenPrivacy,
   locale,
+  timeZone,
   splash: { hide: SplashScreen.hide },
   DatePicker: Platform.select({ android: AndroidDatePicker, ios: IosDatePicker }),
 };

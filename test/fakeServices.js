@@ -39,6 +39,7 @@ export function createFakeServices(overrides = {}) {
       disableProtection: jest.fn(async () => {}),
     },
     locale: createFakeLocale(),
+    timeZone: { isStale: jest.fn(() => false), reloadApp: jest.fn(async () => {}) },
     splash: { hide: jest.fn() },
     DatePicker: FakeDatePicker,
     ...overrides,

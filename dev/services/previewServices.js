@@ -27,5 +27,7 @@ export function createPreviewServices(store) {
     haptics: { playFeedback() {} },
     screenPrivacy: { async enableProtection() {}, async disableProtection() {} },
     splash: { hide() {} },
+    // A browser's Date follows the system's zone without a reload.
+    timeZone: { isStale: () => false, reloadApp: async () => window.location.reload() },
   };
 }

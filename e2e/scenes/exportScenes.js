@@ -11,7 +11,7 @@ export default [
     name: 'export-text',
     async performSteps(page) {
       await openExport(page);
-      await tapRadio(page, /^Text summary/);
+      await tapRadio(page, /^Text report/);
     },
   },
   { name: 'export-summary', performSteps: openSummary },

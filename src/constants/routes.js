@@ -17,7 +17,7 @@ export const ROUTES = {
   clientEdit: 'ClientEdit',
   /** { clientId, projectId? } */
   projectEdit: 'ProjectEdit',
-  /** { range?, clientId? } */
+  /** { range? } */
   reports: 'Reports',
   /** { auditId? } */
   audit: 'Audit',

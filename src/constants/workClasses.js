@@ -16,6 +16,7 @@ export const WORK_CLASSES = [
     shortLabel: 'Unpaid',
     description: 'Extra work nobody pays for',
     icon: 'alert-circle',
+    hasValue: true,
   },
   {
     key: 'billable',
@@ -24,6 +25,7 @@ export const WORK_CLASSES = [
     shortLabel: 'Billable',
     description: 'You will charge for it',
     icon: 'cash',
+    hasValue: true,
   },
   {
     key: 'included',
@@ -32,6 +34,7 @@ export const WORK_CLASSES = [
     shortLabel: 'Included',
     description: 'Part of what you agreed',
     icon: 'checkmark-circle',
+    hasValue: true,
   },
   {
     key: 'goodwill',
@@ -40,6 +43,7 @@ export const WORK_CLASSES = [
     shortLabel: 'Goodwill',
     description: 'You chose to give it away',
     icon: 'heart',
+    hasValue: true,
   },
   {
     key: 'awaiting',
@@ -48,6 +52,7 @@ export const WORK_CLASSES = [
     shortLabel: 'Awaiting',
     description: 'The client has yet to say yes',
     icon: 'hourglass',
+    hasValue: true,
   },
   {
     key: 'internal',
@@ -56,6 +61,7 @@ export const WORK_CLASSES = [
     shortLabel: 'Internal',
     description: 'For your own business',
     icon: 'briefcase',
+    hasValue: false,
   },
 ];
 
@@ -67,6 +73,7 @@ export const UNCLASSIFIED = {
   shortLabel: 'Unclassified',
   description: 'No class chosen yet',
   icon: 'help-circle',
+  hasValue: true,
 };
 
 export const WORK_CLASS_BY_VALUE = new Map(

@@ -25,7 +25,7 @@ export function FeedbackProvider({ children }) {
           }
           setConfirmation({ ...request, submitAnswer });
         }),
-      setFooterHeight,
+      adjustFooterHeight: (delta) => setFooterHeight((height) => height + delta),
     }),
     [],
   );
@@ -47,7 +47,7 @@ export function FeedbackProvider({ children }) {
  *     title: string, message: string, confirmLabel: string, cancelLabel?: string,
  *     isDestructive?: boolean,
  *   }) => Promise<boolean>,
- *   setFooterHeight: (height: number) => void,
+ *   adjustFooterHeight: (delta: number) => void,
  * }}
  */
 export function useFeedback() {

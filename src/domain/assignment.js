@@ -74,7 +74,7 @@ export function getDefaultAssignment(data, clientId) {
   });
 
   const assignment = getAvailableAssignment(data, lastCreated);
-  if (assignment.clientId) return assignment;
+  if (assignment.clientId || clientId) return assignment;
   const activeClients = listActiveClients(data.clients);
   return { clientId: activeClients.length === 1 ? activeClients[0].id : null, projectId: null };
 }

@@ -64,8 +64,9 @@ export function getAuditProgress(data, audit, today) {
 export function getAuditRange({ startDate, endDate, state, updatedAt }) {
   if (state !== 'cancelled') return { startDate, endDate };
   const cancelDate = getLocalDate(new Date(updatedAt));
-  // The median clamps cancelDate, which a change of clock or zone can put outside the audit.
-  return { startDate, endDate: [startDate, cancelDate, endDate].sort()[1] };
+  // A change of clock or zone can put cancelDate outside the audit.
+  if (cancelDate < startDate) return { startDate, endDate: startDate };
+  return { startDate, endDate: cancelDate < endDate ? cancelDate : endDate };
 }
 
 /**

@@ -1,3 +1,4 @@
+import { getMonthRange } from 'utils/calendar';
 import { findById, groupByKey } from 'utils/collections';
 import { sortByName } from 'utils/names';
 
@@ -5,7 +6,7 @@ import { filterDays } from './activityFilter';
 import { flattenDays, listLatestActivities } from './activityLog';
 import { calculateEffectiveRate } from './effectiveRate';
 import { listClientProjects } from './projects';
-import { calculateTotals, mergeTotals } from './totals';
+import { calculateFilteredTotals, calculateTotals, mergeTotals } from './totals';
 
 const RECENT_ACTIVITY_COUNT = 5;
 
@@ -15,7 +16,7 @@ const RECENT_ACTIVITY_COUNT = 5;
  * @returns {{ client: object, projectCount: number, unpaidCents: number }[]} Every client, by
  *   unpaid value in the range and then by name.
  */
-export function listClientRows({ clients, projects, activityLog, settings }, range) {
+export function listUnpaidByClient({ clients, projects, activityLog, settings }, range) {
   const getClientId = (record) => record.clientId;
   const activities = flattenDays(filterDays(activityLog, { range }));
   const activitiesByClient = groupByKey(activities, getClientId);
@@ -63,4 +64,11 @@ export function buildClientFigures({ projects, activityLog, settings }, clientId
     })),
     recentActivities: listLatestActivities(days, RECENT_ACTIVITY_COUNT),
   };
+}
+
+/** Returns a client's `range`, `totals` and `effectiveRate` for the month of `today`. */
+export function buildClientMonthFigures(data, clientId, today) {
+  const range = getMonthRange(today);
+  const totals = calculateFilteredTotals(data, { clientId, range });
+  return { range, totals, effectiveRate: calculateEffectiveRate([{ totals }]) };
 }

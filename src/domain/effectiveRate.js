@@ -1,6 +1,9 @@
 import { SECONDS_PER_HOUR } from 'utils/duration';
 import { convertToCents } from 'utils/money';
 
+/** The keys of Totals whose time is not charged by the hour. */
+export const UNBILLED_CLASS_KEYS = ['included', 'goodwill', 'unpaid'];
+
 /**
  * What an hour really pays: billable and included value over billable, included, goodwill and
  * unpaid hours.
@@ -38,6 +41,6 @@ export function compareAgreedHours({ agreedHours }, totals) {
   return { agreedSec, workedSec, remainingSec: agreedSec - workedSec };
 }
 
-function sumUnbilledDuration({ included, goodwill, unpaid }) {
-  return included.durationSec + goodwill.durationSec + unpaid.durationSec;
+function sumUnbilledDuration(totals) {
+  return UNBILLED_CLASS_KEYS.reduce((sum, key) => sum + totals[key].durationSec, 0);
 }

@@ -1,5 +1,6 @@
 import { MAX_DURATION_SEC } from 'constants/limits';
 import { addCalendarDays } from 'utils/calendar';
+import { MS_PER_MINUTE } from 'utils/duration';
 import { convertToEpochMs, convertToWallClock, getUtcOffsetMinutes } from 'utils/wallClock';
 
 import { filterDays } from './activityFilter';
@@ -88,7 +89,7 @@ export function resolveTiming(original, edits, now) {
   if (original) return applyTimingEdits(original, edits);
   const durationSec = edits.durationSec ?? 0;
   // Whole minutes, as the form shows them, so that entries which appear to touch do not overlap.
-  const endMs = now.getTime() - (now.getTime() % 60_000);
+  const endMs = now.getTime() - (now.getTime() % MS_PER_MINUTE);
   return applyTimingEdits(buildTiming(endMs - durationSec * 1000, durationSec), edits);
 }
 

@@ -1,5 +1,5 @@
 import { WORK_CLASS } from 'constants/workClasses';
-import { SECONDS_PER_HOUR } from 'utils/duration';
+import { formatDuration, SECONDS_PER_HOUR } from 'utils/duration';
 import { convertToCents } from 'utils/money';
 
 /**
@@ -10,7 +10,15 @@ import { convertToCents } from 'utils/money';
 export function roundUpDuration(durationSec, roundingMinutes) {
   if (roundingMinutes === 0) return durationSec;
   const stepSec = roundingMinutes * 60;
-  return Math.ceil(durationSec / stepSec) * stepSec;
+  const remainderSec = durationSec % stepSec;
+  return remainderSec === 0 ? durationSec : durationSec + stepSec - remainderSec;
+}
+
+/** Formats a duration and, if the step changes it, what is valued: "7 min, counted as 15 min". */
+export function describeDuration(durationSec, roundingMinutes, formatTime = formatDuration) {
+  const actualTime = formatTime(durationSec);
+  const valuedTime = formatTime(roundUpDuration(durationSec, roundingMinutes));
+  return actualTime === valuedTime ? actualTime : `${actualTime}, counted as ${valuedTime}`;
 }
 
 /**

@@ -48,3 +48,8 @@ export function getYearRange(date) {
   const year = date.slice(0, 4);
   return { startDate: `${year}-01-01`, endDate: `${year}-12-31` };
 }
+
+/** Returns whether two DateRanges cover the same days. */
+export function isSameRange(first, second) {
+  return first.startDate === second.startDate && first.endDate === second.endDate;
+}

@@ -1,4 +1,4 @@
-import { addCalendarDays, getMonthRange, getYearRange } from './calendar';
+import { addCalendarDays, getMonthRange, getYearRange, isSameRange } from './calendar';
 import { SECONDS_PER_HOUR } from './duration';
 import { convertToCents } from './money';
 
@@ -28,7 +28,7 @@ function createNumberFormatter({ languageTag }, currency) {
   const percentFormat = createFormat({ style: 'percent' });
 
   const formatMoney = (cents) => moneyFormat.format(cents / 100);
-  const formatNumber = (value) => numberFormat.format(value);
+  const formatNumber = (value) => numberFormat.format(roundToHundredths(value));
   const formatCount = (count, singular, plural = `${singular}s`) =>
     `${formatNumber(count)} ${count === 1 ? singular : plural}`;
 
@@ -39,9 +39,14 @@ function createNumberFormatter({ languageTag }, currency) {
     formatWholeMoney: (cents) => wholeMoneyFormat.format(cents / 100),
     formatRate: (rate) => `${formatMoney(convertToCents(rate))}/h`,
     formatHours: (durationSec) => `${formatNumber(durationSec / SECONDS_PER_HOUR)} h`,
-    formatPercent: (fraction) => percentFormat.format(fraction),
+    formatPercent: (fraction) => percentFormat.format(roundToHundredths(fraction)),
     formatEntryCount: (count) => formatCount(count, 'entry', 'entries'),
   };
+}
+
+// Intl on iOS rounds a tie to the even digit, whereas elsewhere it rounds up.
+function roundToHundredths(value) {
+  return Math.round(value * 100) / 100;
 }
 
 function createDateFormatter({ languageTag, uses24HourClock }, today) {
@@ -73,10 +78,10 @@ function createDateFormatter({ languageTag, uses24HourClock }, today) {
     hourCycle: uses24HourClock ? 'h23' : 'h12',
   });
 
-  function formatRange({ startDate, endDate }, { shouldShowYear = false } = {}) {
-    const isSameRange = (range) => range.startDate === startDate && range.endDate === endDate;
-    if (isSameRange(getMonthRange(startDate))) return formatMonth(startDate);
-    if (isSameRange(getYearRange(startDate))) return startDate.slice(0, 4);
+  function formatRange(range, { shouldShowYear = false } = {}) {
+    const { startDate, endDate } = range;
+    if (isSameRange(range, getMonthRange(startDate))) return formatMonth(startDate);
+    if (isSameRange(range, getYearRange(startDate))) return startDate.slice(0, 4);
     const isYearImplied = !shouldShowYear && isThisYear(startDate) && isThisYear(endDate);
     const formatEnd = isYearImplied ? formatDate : formatFullDate;
     if (startDate === endDate) return formatEnd(startDate);

@@ -1,6 +1,6 @@
 import { parseISO } from 'date-fns/parseISO';
 
-const MS_PER_MINUTE = 60_000;
+import { MS_PER_MINUTE } from './duration';
 
 /**
  * What a calendar and a clock show in some zone.

@@ -106,6 +106,14 @@ describe('times', () => {
     ).toBeVisible();
   });
 
+  test('confirming the end that is shown keeps a timer’s seconds', async () => {
+    const services = await openEntry({ time: '09:00:10', durationSec: 1840 });
+    await pressButton('Use end time');
+    await pickDateTime('End', '09:30');
+    await pressButton('Save');
+    expect(await readActivities(services)).toMatchObject([{ durationSec: 1840 }]);
+  });
+
   test('an end in the future is refused', async () => {
     await openNewEntry();
     await pickDateTime('Start', '13:45');

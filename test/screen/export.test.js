@@ -93,7 +93,7 @@ describe('CSV', () => {
 
 test('the text summary is shared as it is previewed', async () => {
   const services = await openFromReports();
-  await pressRadio('Text summary');
+  await pressRadio('Text report');
   const { content } = await shareFile(services);
   expect(screen.getByText(/Unpaid work: \$60\.00/)).toHaveTextContent(content);
 });

@@ -175,3 +175,32 @@ test('a render error offers a way back to Home', async () => {
 
   expect(getHomeHeadline()).toHaveTextContent('30.00');
 });
+
+describe('after a change of time zone', () => {
+  async function changeTimeZone(timeZone) {
+    await setAppState('background');
+    timeZone.isStale.mockReturnValue(true);
+    await setAppState('active');
+    await advanceTime(0);
+  }
+
+  test('Home reloads the app', async () => {
+    const { timeZone } = await renderApp();
+    await changeTimeZone(timeZone);
+    expect(timeZone.reloadApp).toHaveBeenCalledTimes(1);
+  });
+
+  test.each([
+    ['Add client', 'Back'],
+    ['Set your hourly rate', 'Cancel'],
+  ])('the reload waits until the form of "%s" is closed', async (openLabel, closeLabel) => {
+    const { timeZone } = await renderApp();
+    await pressButton(openLabel);
+    await changeTimeZone(timeZone);
+    expect(timeZone.reloadApp).not.toHaveBeenCalled();
+
+    await pressButton(closeLabel);
+
+    expect(timeZone.reloadApp).toHaveBeenCalledTimes(1);
+  });
+});

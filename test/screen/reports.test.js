@@ -46,7 +46,7 @@ async function selectClient(name) {
 
 describe('tiles', () => {
   test.each([
-    [/^Unpaid value: 105.00, 1.75 h/, '4 entries · 1.75 h'],
+    [/^Unpaid work: 105.00, 1.75 h/, '4 entries · 1.75 h'],
     ['Total time: 10 h, 10 entries', '10 entries · 10 h'],
     ['Billable: 120.00, 2 h', '1 entry · 2 h'],
     ['Included: 180.00, 3 h', '1 entry · 3 h'],
@@ -88,7 +88,7 @@ describe('period', () => {
     await pressButton('Previous period');
 
     expect(getButton('Period: December 2026')).toBeVisible();
-    expect(getButton('Unpaid value: 60.00, 1 h')).toBeVisible();
+    expect(getButton('Unpaid work: 60.00, 1 h')).toBeVisible();
   });
 
   test('Next returns to the later month', async () => {
@@ -105,7 +105,7 @@ describe('period', () => {
 
     await pressRadio('Week');
 
-    expect(getButton('Unpaid value: 15.00, 0.25 h, 45.00 less than Jan 11 – Jan 14')).toBeVisible();
+    expect(getButton('Unpaid work: 15.00, 0.25 h, 45.00 less than Jan 11 – Jan 14')).toBeVisible();
   });
 
   test('a custom range includes both of its ends', async () => {
@@ -199,11 +199,11 @@ describe('rows', () => {
   test('rows after the first six appear on request', async () => {
     await openReports();
     await pressRadio('Week');
-    expect(screen.queryByText('Dec 7, 2026 – Dec 13, 2026')).toBeNull();
+    expect(screen.queryByText('Nov 30, 2026 – Dec 6, 2026')).toBeNull();
 
-    await pressButton('Show 2 more');
+    await pressButton('Show 1 more');
 
-    expect(screen.getByText('Dec 7, 2026 – Dec 13, 2026')).toBeVisible();
+    expect(screen.getByText('Nov 30, 2026 – Dec 6, 2026')).toBeVisible();
   });
 });
 
@@ -280,6 +280,6 @@ describe('empty states', () => {
     await pressRadio('Unpaid, out of scope');
     await pressButton('Save');
 
-    expect(getButton('Unpaid value: 30.00, 0.5 h')).toBeVisible();
+    expect(getButton('Unpaid work: 30.00, 0.5 h')).toBeVisible();
   });
 });

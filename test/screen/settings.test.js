@@ -60,6 +60,13 @@ test('the rounding step changes values and leaves hours actual', async () => {
   expect(screen.getByText('0.12 h')).toBeVisible();
 });
 
+test('an entry’s row says how the rounding step counts it', async () => {
+  await pressButton('Round up to');
+  await pressRadio('15 minutes');
+  await pressButton('Back');
+  expect(screen.getByText('Today · Call · 7 min, counted as 15 min')).toBeVisible();
+});
+
 test('the week start is stored', async () => {
   await pressButton('Week starts on');
   await pressRadio('Sunday');

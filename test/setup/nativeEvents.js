@@ -8,7 +8,9 @@ function addListener(listeners, listener) {
   return { remove: () => listeners.delete(listener) };
 }
 
-AppState.addEventListener = (type, listener) => addListener(appStateListeners, listener);
+AppState.addEventListener.mockImplementation((type, listener) =>
+  addListener(appStateListeners, listener),
+);
 BackHandler.addEventListener = (type, listener) => addListener(backPressListeners, listener);
 
 beforeEach(() => {

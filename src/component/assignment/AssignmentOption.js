@@ -59,7 +59,7 @@ const styles = StyleSheet.create({
   },
   row: {
     flexGrow: 1,
-    flexShrink: 1,
+    maxWidth: '100%',
     minHeight: TOUCH_TARGET_SIZE,
     paddingHorizontal: SPACING.sm,
     paddingVertical: 6,

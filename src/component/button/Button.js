@@ -26,6 +26,7 @@ export default function Button({
   return (
     <Touchable
       disabled={isDisabled || isBusy}
+      aria-label={label}
       aria-busy={isBusy}
       onPress={() => onPress()}
       style={[styles.button, isSmall && styles.small, { backgroundColor: background }]}

@@ -10,7 +10,7 @@ import useColors from 'hooks/useColors';
 export default function ClassTotalRow({ workClass, sum, onPress }) {
   const { formatHours, formatMoney } = useFormatter();
   const dotColor = useColors().chart[workClass.key];
-  const hasValue = workClass.key !== 'internal';
+  const { hasValue } = workClass;
 
   return (
     <Touchable onPress={onPress} style={styles.row}>

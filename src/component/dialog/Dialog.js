@@ -1,5 +1,5 @@
 import { use, useDeferredValue, useEffect, useState } from 'react';
-import { Keyboard, KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { Modal, Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -12,9 +12,9 @@ import { RADIUS, SPACING } from 'constants/tokens';
 import { LockCoverContext } from 'context/LockCoverContext';
 import useColors from 'hooks/useColors';
 import useDiscardConfirmation from 'hooks/useDiscardConfirmation';
+import useDoubleTapWindow from 'hooks/useDoubleTapWindow';
 import useLayout from 'hooks/useLayout';
 
-import DoubleTapGuard from './DoubleTapGuard';
 import useDialogStack from './useDialogStack';
 
 const PADDING = 20;
@@ -41,7 +41,7 @@ export default function Dialog({
   const colors = useColors();
   const { top, bottom } = useSafeAreaInsets();
   const { isTopmost } = useDialogStack();
-  const isBehindLock = use(LockCoverContext);
+  const isCovered = use(LockCoverContext);
   const confirmDiscard = useDiscardConfirmation();
   // Paper fades a modal in only if it was first rendered hidden.
   const isVisible = useDeferredValue(true, false);
@@ -49,6 +49,8 @@ export default function Dialog({
   const [areaHeight, setAreaHeight] = useState(useLayout().height);
   const maxHeight = areaHeight - top - SPACING.sm;
   const paddingBottom = Math.max(bottom, SPACING.lg);
+  // A button of the dialog can appear under the double tap that opened it.
+  const isBlockingTouches = useDoubleTapWindow();
   const Body = list ? View : FormScrollView;
 
   useEffect(() => {
@@ -61,57 +63,50 @@ export default function Dialog({
 
   return (
     <Portal>
-      <KeyboardAvoidingView
-        behavior="padding"
-        keyboardVerticalOffset={SPACING.lg - paddingBottom}
+      <View
         role="dialog"
         aria-modal={isTopmost}
         aria-hidden={!isTopmost}
         aria-label={title}
         style={StyleSheet.absoluteFill}
+        onLayout={(event) => setAreaHeight(event.nativeEvent.layout.height)}
       >
-        <View
-          style={styles.area}
-          onLayout={(event) => setAreaHeight(event.nativeEvent.layout.height)}
+        <Modal
+          visible={isVisible}
+          dismissable={!isCovered}
+          overlayAccessibilityLabel="Close dialog"
+          onDismiss={requestDismissal}
+          style={styles.modal}
+          contentContainerStyle={[
+            styles.surface,
+            { maxHeight, paddingBottom, backgroundColor: colors.card },
+          ]}
         >
-          <Modal
-            visible={isVisible}
-            dismissable={!isBehindLock}
-            overlayAccessibilityLabel="Close dialog"
-            onDismiss={requestDismissal}
-            style={styles.modal}
-            contentContainerStyle={[
-              styles.surface,
-              { maxHeight, paddingBottom, backgroundColor: colors.card },
-            ]}
-          >
-            <Body style={styles.body}>
-              <View style={styles.content}>
-                <AppText variant="title" role="heading" maxFontSizeMultiplier={1.5}>
-                  {title}
-                </AppText>
-                {Boolean(message) && <AppText color="secondary">{message}</AppText>}
-                {children}
-              </View>
-            </Body>
-            {list}
-            <View style={styles.actions}>
-              <Notice message={errorMessage} />
-              <ButtonRow>
-                {cancelLabel && <Button label={cancelLabel} variant="tonal" onPress={onDismiss} />}
-                {action && <Button {...action} />}
-              </ButtonRow>
+          <Body style={styles.body}>
+            <View style={styles.content}>
+              <AppText variant="title" role="heading" maxFontSizeMultiplier={1.5}>
+                {title}
+              </AppText>
+              {Boolean(message) && <AppText color="secondary">{message}</AppText>}
+              {children}
             </View>
-          </Modal>
-          <DoubleTapGuard />
-        </View>
-      </KeyboardAvoidingView>
+          </Body>
+          {list}
+          <View style={styles.actions}>
+            <Notice message={errorMessage} />
+            <ButtonRow>
+              {cancelLabel && <Button label={cancelLabel} variant="tonal" onPress={onDismiss} />}
+              {action && <Button {...action} />}
+            </ButtonRow>
+          </View>
+        </Modal>
+        {isBlockingTouches && <View collapsable={false} style={StyleSheet.absoluteFill} />}
+      </View>
     </Portal>
   );
 }
 
 const styles = StyleSheet.create({
-  area: { flex: 1 },
   modal: { justifyContent: 'flex-end', marginBottom: 0 },
   surface: { borderTopLeftRadius: RADIUS.header, borderTopRightRadius: RADIUS.header },
   body: { flexGrow: 0 },

@@ -4,5 +4,12 @@ const MAX_NUMBER_LENGTH = 20;
 
 /** A TextField with the decimal keypad. Read its text with utils/numberInput. */
 export default function NumberField(fieldProps) {
-  return <TextField inputMode="decimal" maxLength={MAX_NUMBER_LENGTH} {...fieldProps} />;
+  return (
+    <TextField
+      inputMode="decimal"
+      enterKeyHint="done"
+      maxLength={MAX_NUMBER_LENGTH}
+      {...fieldProps}
+    />
+  );
 }

@@ -1,5 +1,5 @@
 import { use, useRef, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { TextInput } from 'react-native-paper';
 
 import { FormScrollContext } from 'component/layout/FormScrollContext';
@@ -27,11 +27,21 @@ export default function TextField({
   const colors = useColors();
   const scrollController = use(FormScrollContext);
   const fieldRef = useRef(null);
+  const inputRef = useRef(null);
   const [text, setText] = useState(value);
 
   function changeText(nextText) {
     setText(nextText);
     onChange(nextText);
+    if (multiline) scrollController?.revealView(fieldRef.current);
+  }
+
+  function trackFocus() {
+    scrollController?.setFocusedView(fieldRef.current);
+    // iOS ignores selectTextOnFocus when the focus comes from autoFocus.
+    if (Platform.OS === 'ios' && inputProps.selectTextOnFocus) {
+      inputRef.current.setSelection(0, text.length);
+    }
   }
 
   return (
@@ -42,13 +52,14 @@ export default function TextField({
         </AppText>
       )}
       <TextInput
+        ref={inputRef}
         mode="outlined"
         aria-label={label}
         value={text}
         error={Boolean(error)}
         multiline={multiline}
         onChangeText={changeText}
-        onFocus={() => scrollController?.setFocusedView(fieldRef.current)}
+        onFocus={trackFocus}
         onBlur={() => scrollController?.setFocusedView(null)}
         style={[styles.input, { backgroundColor: colors.card }]}
         contentStyle={multiline ? styles.multilineContent : styles.content}

@@ -11,15 +11,15 @@ import useColors from 'hooks/useColors';
 export default function Footer({ children }) {
   const colors = useColors();
   const { bottom } = useSafeAreaInsets();
-  const { setFooterHeight } = useFeedback();
+  const { adjustFooterHeight } = useFeedback();
   const [height, setHeight] = useState(0);
 
   // Adding and subtracting gives the right result whichever of two screens' effects runs first.
   useFocusEffect(
     useCallback(() => {
-      setFooterHeight((total) => total + height);
-      return () => setFooterHeight((total) => total - height);
-    }, [height, setFooterHeight]),
+      adjustFooterHeight(height);
+      return () => adjustFooterHeight(-height);
+    }, [height, adjustFooterHeight]),
   );
 
   return (

@@ -1,8 +1,8 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { DOUBLE_TAP_MS, SPACING } from 'constants/tokens';
+import { SPACING } from 'constants/tokens';
+import useDoubleTapWindow from 'hooks/useDoubleTapWindow';
 
 import Screen from './Screen';
 
@@ -19,13 +19,8 @@ function shortenFileName(name) {
 /** A step for `file`. With `onBack`, the back button, gesture and Android Back call it instead. */
 export default function StepScreen({ file, footer, onBack, ...screenProps }) {
   const navigation = useNavigation();
-  const [isFooterEnabled, setIsFooterEnabled] = useState(false);
-
   // Each step's button appears where the last one was, so a double tap would press both.
-  useEffect(() => {
-    const timeoutId = setTimeout(() => setIsFooterEnabled(true), DOUBLE_TAP_MS);
-    return () => clearTimeout(timeoutId);
-  }, []);
+  const isFooterDisabled = useDoubleTapWindow();
 
   usePreventRemove(Boolean(onBack), ({ data: { action } }) => {
     if (BACK_ACTION_TYPES.includes(action.type)) onBack();
@@ -36,7 +31,7 @@ export default function StepScreen({ file, footer, onBack, ...screenProps }) {
     <Screen
       subtitle={shortenFileName(file.name)}
       footer={
-        footer && <View style={[styles.footer, !isFooterEnabled && styles.disabled]}>{footer}</View>
+        footer && <View style={[styles.footer, isFooterDisabled && styles.disabled]}>{footer}</View>
       }
       {...screenProps}
     />

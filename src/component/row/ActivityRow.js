@@ -4,11 +4,10 @@ import ClassChip from 'component/card/ClassChip';
 import IconTile from 'component/icon/IconTile';
 import AppText from 'component/text/AppText';
 import { CATEGORY_BY_VALUE } from 'constants/categories';
-import { WORK_CLASS, WORK_CLASS_BY_VALUE } from 'constants/workClasses';
+import { WORK_CLASS_BY_VALUE } from 'constants/workClasses';
 import { useFormatter } from 'context/FormatterContext';
-import { calculateValueCents } from 'domain/valuation';
+import { calculateValueCents, describeDuration } from 'domain/valuation';
 import useData from 'hooks/useData';
-import { formatDuration } from 'utils/duration';
 import { joinDetails } from 'utils/text';
 
 import Row from './Row';
@@ -18,20 +17,18 @@ export default function ActivityRow({ activity, title, shouldShowDate = true, ..
   const { settings } = useData();
   const { formatMoney, formatRelativeDate } = useFormatter();
   const category = CATEGORY_BY_VALUE.get(activity.category);
+  const { shortLabel, hasValue } = WORK_CLASS_BY_VALUE.get(activity.workClass);
   const subtitle = joinDetails(
     shouldShowDate && formatRelativeDate(activity.localDate),
     category.label,
-    formatDuration(activity.durationSec),
+    describeDuration(activity.durationSec, hasValue ? settings.roundingMinutes : 0),
   );
-  const value =
-    activity.workClass !== WORK_CLASS.internal &&
-    formatMoney(calculateValueCents(activity, settings.roundingMinutes));
-  const classLabel = WORK_CLASS_BY_VALUE.get(activity.workClass).shortLabel;
+  const value = hasValue && formatMoney(calculateValueCents(activity, settings.roundingMinutes));
 
   return (
     <Row
       accessible
-      aria-label={joinDetails(title, subtitle, value, classLabel)}
+      aria-label={joinDetails(title, subtitle, value, shortLabel)}
       leading={<IconTile icon={category.icon} />}
       title={title}
       subtitle={subtitle}

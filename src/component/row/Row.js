@@ -86,6 +86,7 @@ const styles = StyleSheet.create({
     columnGap: SPACING.sm,
     rowGap: SPACING.xs,
   },
-  titles: { flexGrow: 1, flexShrink: 1 },
+  // With flexShrink, Yoga would ignore flexBasis here and never wrap the row.
+  titles: { flexGrow: 1, maxWidth: '100%' },
   value: { flexShrink: 1 },
 });

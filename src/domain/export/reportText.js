@@ -68,7 +68,7 @@ function listHeadlines({ totals: { all, unpaid }, comparison, effectiveRate }, f
     `Unpaid work: ${formatMoney(unpaid.valueCents)} for ${formatHours(unpaid.durationSec)}`,
     comparison && describeChange(comparison, formatter),
     `Total time: ${formatHours(all.durationSec)} in ${formatEntryCount(all.count)}`,
-    effectiveRate && `Effective hourly rate: ${formatRate(effectiveRate.rate)}`,
+    effectiveRate && `What you really earn: ${formatRate(effectiveRate.rate)}`,
   ];
 }
 
@@ -79,8 +79,8 @@ function describeChange({ range, differenceCents }, { formatMoney, formatRange }
 
 function listClasses(totals, formatter) {
   const items = WORK_CLASSES.map(
-    ({ key, shortLabel }) =>
-      `${shortLabel}: ${describeSum(totals[key], formatter, { hasValue: key !== 'internal' })}`,
+    ({ key, shortLabel, hasValue }) =>
+      `${shortLabel}: ${describeSum(totals[key], formatter, { hasValue })}`,
   );
   return buildList('BY CLASS', items);
 }

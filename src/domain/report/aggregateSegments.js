@@ -27,7 +27,9 @@ export function aggregateSegments(segments, roundingMinutes) {
   const groups = { projectsByKey: new Map(), unpaidByClient: new Map() };
   const segmentAggregates = segments.map(({ week, month, days }) => {
     const accumulator = createAccumulator();
-    days.forEach((day) => addActivities(day.activities, accumulator, groups, roundingMinutes));
+    days.forEach((day) =>
+      accumulateActivities(day.activities, accumulator, groups, roundingMinutes),
+    );
     return { week, month, totals: convertToTotals(accumulator) };
   });
   return {
@@ -37,7 +39,7 @@ export function aggregateSegments(segments, roundingMinutes) {
   };
 }
 
-function addActivities(activities, segmentAccumulator, groups, roundingMinutes) {
+function accumulateActivities(activities, segmentAccumulator, groups, roundingMinutes) {
   const { projectsByKey } = groups;
   // Indexed, because without a JIT a callback or an iterator costs a call for each activity.
   for (let index = 0; index < activities.length; index += 1) {

@@ -6,6 +6,7 @@ import { calculateEffectiveRate } from '../effectiveRate';
 import { aggregateSegments } from './aggregateSegments';
 import { listMonthRows, listWeekRows, splitIntoSegments } from './calendarRows';
 import { listCategoryRows, listClientRows, listProjectRows, listRepeatedRows } from './groupRows';
+import { getPeriodKind } from './periods';
 import { mergeRowTotals } from './rows';
 
 /**
@@ -58,9 +59,13 @@ export function buildReport(data, { range, clientId, today }) {
   };
 }
 
-// A fixed fee pays for a project's whole life, so it cannot be set against part of the hours.
-function calculatePeriodRate({ activityLog, projects }, filter, projectRows) {
-  if (hasWorkOutsideRange(activityLog, filter)) return calculateEffectiveRate(projectRows);
+// A fixed fee pays for a project's whole life, so it is not set against a week, a month or any
+// other part of the hours.
+function calculatePeriodRate({ activityLog, projects, settings }, filter, projectRows) {
+  const isAllTime =
+    getPeriodKind(filter.range, settings.weekStart) === 'custom' &&
+    !hasWorkOutsideRange(activityLog, filter);
+  if (!isAllTime) return calculateEffectiveRate(projectRows);
   const projectsById = indexById(projects);
   return calculateEffectiveRate(
     projectRows.map((row) => ({

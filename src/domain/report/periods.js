@@ -8,6 +8,7 @@ import {
   getLocalDate,
   getMonthRange,
   getWeekRange,
+  isSameRange,
 } from 'utils/calendar';
 
 /** Returns 'week' or 'month' if a DateRange is exactly one, and otherwise 'custom'. */
@@ -59,8 +60,4 @@ function isWholeMonths({ startDate, endDate }) {
   return (
     startDate === getMonthRange(startDate).startDate && endDate === getMonthRange(endDate).endDate
   );
-}
-
-function isSameRange(first, second) {
-  return first.startDate === second.startDate && first.endDate === second.endDate;
 }

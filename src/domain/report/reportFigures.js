@@ -10,8 +10,10 @@ const LEADING_WEEK_COUNT = 7;
  * Everything that the Reports screen shows. `options` are those of buildReport.
  * @returns {import('./buildReport').Report & {
  *   comparison: ?{ range: import('utils/calendar').DateRange, differenceCents: number },
+ *   leadingWeeks: import('./rows').ReportRow[],
  *   trendWeeks: import('./rows').ReportRow[],
- * }} `differenceCents` is positive if unpaid value grew. `trendWeeks` are the weeks to plot.
+ * }} `differenceCents` is positive if unpaid value grew. `trendWeeks` are the weeks to plot: the
+ *   report's own, after `leadingWeeks` if it has only one.
  */
 export function buildReportFigures(data, options) {
   const report = buildReport(data, options);
@@ -19,6 +21,7 @@ export function buildReportFigures(data, options) {
   return {
     ...report,
     comparison: compareUnpaidValue(data, report, options.today),
+    leadingWeeks,
     trendWeeks: [...leadingWeeks, ...report.weeks],
   };
 }
@@ -27,7 +30,7 @@ function listLeadingWeeks(data, options) {
   const { startDate } = getWeekRange(options.range.startDate, data.settings.weekStart);
   const range = {
     startDate: addCalendarDays(startDate, -7 * LEADING_WEEK_COUNT),
-    endDate: addCalendarDays(startDate, -1),
+    endDate: addCalendarDays(options.range.startDate, -1),
   };
   return buildReport(data, { ...options, range }).weeks;
 }

@@ -47,7 +47,7 @@ export function listDateTicks(weekRanges) {
 }
 
 /** Keeps every nth tick, counted from the last, so that their `index` differs by `minIndexGap`. */
-export function thinTicks(ticks, minIndexGap) {
+export function downsampleTicks(ticks, minIndexGap) {
   const indexGaps = ticks.slice(1).map((tick, position) => tick.index - ticks[position].index);
   const stride = Math.max(1, Math.ceil(minIndexGap / Math.min(...indexGaps)));
   return ticks.filter((_, position) => (ticks.length - 1 - position) % stride === 0);

@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import ListCell from 'component/row/ListCell';
 import { SPACING } from 'constants/tokens';
 import { useToday } from 'context/TodayContext';
-import { listClientRows } from 'domain/clientFigures';
+import { listUnpaidByClient } from 'domain/clientFigures';
 import useData from 'hooks/useData';
 import { getMonthRange } from 'utils/calendar';
 
@@ -16,7 +16,7 @@ export default function ClientList({ isArchived, emptyState, footer }) {
   const data = useData();
   const today = useToday();
   const { bottom } = useSafeAreaInsets();
-  const allRows = useMemo(() => listClientRows(data, getMonthRange(today)), [data, today]);
+  const allRows = useMemo(() => listUnpaidByClient(data, getMonthRange(today)), [data, today]);
   const rows = allRows.filter(({ client }) => client.archived === isArchived);
 
   return (

@@ -8,10 +8,8 @@ import SegmentedControl from 'component/input/SegmentedControl';
 import AppText from 'component/text/AppText';
 import { ROUTES } from 'constants/routes';
 import { useToday } from 'context/TodayContext';
-import { calculateEffectiveRate } from 'domain/effectiveRate';
-import { calculateFilteredTotals } from 'domain/totals';
+import { buildClientMonthFigures } from 'domain/clientFigures';
 import useData from 'hooks/useData';
-import { getMonthRange } from 'utils/calendar';
 
 const PERIOD_OPTIONS = [
   { value: 'month', label: 'This month' },
@@ -25,7 +23,7 @@ export default function ClientTotals({ clientId, allTimeFigures }) {
   const today = useToday();
   const [period, setPeriod] = useState('month');
   const { range, totals, effectiveRate } =
-    period === 'month' ? buildMonthFigures(data, clientId, today) : allTimeFigures;
+    period === 'month' ? buildClientMonthFigures(data, clientId, today) : allTimeFigures;
 
   const openSummary = () =>
     navigation.navigate(ROUTES.export, { format: 'summary', clientId, range });
@@ -52,10 +50,4 @@ export default function ClientTotals({ clientId, allTimeFigures }) {
       <EffectiveRateCard effectiveRate={effectiveRate} />
     </>
   );
-}
-
-function buildMonthFigures(data, clientId, today) {
-  const range = getMonthRange(today);
-  const totals = calculateFilteredTotals(data, { clientId, range });
-  return { range, totals, effectiveRate: calculateEffectiveRate([{ totals }]) };
 }

@@ -7,13 +7,15 @@ import SpreadRow from 'component/layout/SpreadRow';
 import AppText from 'component/text/AppText';
 import { SPACING } from 'constants/tokens';
 import { useFormatter } from 'context/FormatterContext';
-import { calculateEffectiveRate, compareAgreedHours } from 'domain/effectiveRate';
+import {
+  calculateEffectiveRate,
+  compareAgreedHours,
+  UNBILLED_CLASS_KEYS,
+} from 'domain/effectiveRate';
 import { resolveRateByIds } from 'domain/rates';
 import useData from 'hooks/useData';
 import { convertToCents } from 'utils/money';
 import { joinDetails } from 'utils/text';
-
-const UNBILLED_CLASS_KEYS = ['included', 'goodwill', 'unpaid'];
 
 /** A project over its whole life: its hours against the agreed ones, and its effective rate. */
 export default function ProjectRow({ project, totals, onPress }) {

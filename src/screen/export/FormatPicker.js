@@ -12,7 +12,7 @@ const FORMATS = [
   },
   {
     format: 'text',
-    title: 'Text summary',
+    title: 'Text report',
     subtitle: 'This report, for you',
     icon: 'document-text',
     tone: 'included',

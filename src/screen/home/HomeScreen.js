@@ -19,6 +19,7 @@ import HomeNotices from './HomeNotices';
 import RatePrompt from './RatePrompt';
 import RunningTimerCard from './RunningTimerCard';
 import Shortcuts from './Shortcuts';
+import TimeZoneReloader from './TimeZoneReloader';
 
 /** The hub: this month's unpaid value, whatever needs attention, and the way to every screen. */
 export default function HomeScreen() {
@@ -40,6 +41,7 @@ export default function HomeScreen() {
         </>
       }
     >
+      <TimeZoneReloader />
       <DamageWarning />
       {timer && <RunningTimerCard timer={timer} />}
       <RowGroup>{suggestion && <StartAgainRow suggestion={suggestion} isLabeled />}</RowGroup>

@@ -53,7 +53,7 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.md },
   summary: {
     flexGrow: 1,
-    flexShrink: 1,
+    maxWidth: '100%',
     margin: -SPACING.sm,
     padding: SPACING.sm,
     borderRadius: RADIUS.tile,

@@ -9,17 +9,17 @@ const MISMATCH_MESSAGE = 'The passcodes did not match. Start again.';
 
 /** Asks for a new passcode twice, and calls `onConfirmed(passcode)` if both entries match. */
 export default function NewPasscodeForm({ action, onConfirmed }) {
-  const [firstEntry, setFirstEntry] = useState(null);
+  const [firstPasscode, setFirstPasscode] = useState(null);
   const [hasMismatch, setHasMismatch] = useState(false);
 
-  function submitFirstEntry(passcode) {
-    setFirstEntry(passcode);
+  function submitFirstPasscode(passcode) {
+    setFirstPasscode(passcode);
     return true;
   }
 
-  async function submitSecondEntry(passcode) {
-    if (passcode !== firstEntry) {
-      setFirstEntry(null);
+  async function submitSecondPasscode(passcode) {
+    if (passcode !== firstPasscode) {
+      setFirstPasscode(null);
       setHasMismatch(true);
       return false;
     }
@@ -27,19 +27,19 @@ export default function NewPasscodeForm({ action, onConfirmed }) {
     return true;
   }
 
-  return firstEntry === null ? (
+  return firstPasscode === null ? (
     <PasscodeForm
       title="Choose a passcode"
       message={hasMismatch ? MISMATCH_MESSAGE : LENGTH_HINT}
       action={action}
-      onSubmit={submitFirstEntry}
+      onSubmit={submitFirstPasscode}
     />
   ) : (
     <PasscodeForm
       title="Confirm your passcode"
       message="Enter the same digits again."
       action={action}
-      onSubmit={submitSecondEntry}
+      onSubmit={submitSecondPasscode}
     />
   );
 }

@@ -71,5 +71,6 @@ export default function ReportControls({
 
 const styles = StyleSheet.create({
   controls: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.sm },
-  period: { flexGrow: 1, flexShrink: 1 },
+  // With flexShrink, Yoga would ignore flexBasis here and never wrap the row.
+  period: { flexGrow: 1, maxWidth: '100%' },
 });

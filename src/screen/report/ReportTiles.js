@@ -52,9 +52,8 @@ function listTiles(totals, { formatEntryCount, formatHours, formatMoney }) {
     caption: formatEntryCount(totals.all.count),
   };
   const classTiles = WORK_CLASSES.filter(({ key }) => key !== 'unpaid').map(
-    ({ key, shortLabel }) => {
+    ({ key, shortLabel, hasValue }) => {
       const hours = formatHours(totals[key].durationSec);
-      const hasValue = key !== 'internal';
       return {
         label: shortLabel,
         tone: key,

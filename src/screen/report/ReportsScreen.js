@@ -31,7 +31,7 @@ export default function ReportsScreen({ navigation, route }) {
   const data = useData();
   const today = useToday();
   const [range, setRange] = useState(route.params?.range ?? getMonthRange(today));
-  const [clientId, setClientId] = useState(route.params?.clientId);
+  const [clientId, setClientId] = useState();
   const [grouping, setGrouping] = useState('client');
   const [isChoosingDates, setIsChoosingDates] = useState(false);
   const report = useMemo(
@@ -79,8 +79,13 @@ export default function ReportsScreen({ navigation, route }) {
             <UnpaidShareRows key={grouping} rows={groupRows} />
           </Section>
           <Section title="Weekly totals">
-            <UnpaidShareRows rows={[...report.trendWeeks].reverse()} />
+            <UnpaidShareRows rows={[...report.weeks].reverse()} />
           </Section>
+          {report.leadingWeeks.length > 0 && (
+            <Section title="Earlier weeks">
+              <UnpaidShareRows rows={[...report.leadingWeeks].reverse()} />
+            </Section>
+          )}
         </Fragment>
       )}
       {isChoosingDates && (

@@ -31,11 +31,11 @@ export default function UnpaidCard({ report: { filter, totals, comparison, trend
   return (
     <Card>
       <Touchable
-        aria-label={`Unpaid value: ${figures.join(', ')}`}
+        aria-label={`Unpaid work: ${figures.join(', ')}`}
         onPress={() => openUnpaidActivities(filter)}
         style={styles.tile}
       >
-        <Headline label="Unpaid value" valueCents={valueCents}>
+        <Headline label="Unpaid work" valueCents={valueCents}>
           <Badge label={hours} tone={count > 0 ? 'unpaid' : 'neutral'} />
         </Headline>
         {comparison && (

@@ -7,11 +7,12 @@ import { SPACING } from 'constants/tokens';
 import { useFormatter } from 'context/FormatterContext';
 import { resolveRateByIds } from 'domain/rates';
 import { getElapsedSec } from 'domain/timer';
-import { calculateValueCents } from 'domain/valuation';
+import { calculateValueCents, roundUpDuration } from 'domain/valuation';
 import useColors from 'hooks/useColors';
 import useData from 'hooks/useData';
 import useLayout from 'hooks/useLayout';
 import useTimerTick from 'hooks/useTimerTick';
+import { formatDuration } from 'utils/duration';
 
 const MAX_DIAL_SIZE = 236;
 const DIAL_SHARE_OF_SCREEN_HEIGHT = 0.3;
@@ -32,10 +33,13 @@ export default function TimerDial({ timer }) {
   const size = Math.min(MAX_DIAL_SIZE, useLayout().height * DIAL_SHARE_OF_SCREEN_HEIGHT);
   const elapsedSec = useTimerTick(timer, getElapsedSec);
   const { rate } = resolveRateByIds(data, timer);
+  const { roundingMinutes } = data.settings;
   const valueCents = calculateValueCents(
     { ...timer, durationSec: elapsedSec, rateApplied: rate },
-    data.settings.roundingMinutes,
+    roundingMinutes,
   );
+  const valuedTime = formatDuration(roundUpDuration(elapsedSec, roundingMinutes));
+  const rounding = roundingMinutes > 0 ? `, counted as ${valuedTime}` : '';
   const strokeProps = { stroke: onGradient, strokeWidth: 2.4, strokeLinecap: 'round' };
 
   return (
@@ -49,7 +53,7 @@ export default function TimerDial({ timer }) {
       </View>
       {rate > 0 && (
         <AppText variant="caption" color="onGradientSecondary" align="center" isTabular>
-          {`${formatMoney(valueCents)} at ${formatRate(rate)}`}
+          {`${formatMoney(valueCents)} at ${formatRate(rate)}${rounding}`}
         </AppText>
       )}
     </View>

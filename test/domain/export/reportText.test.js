@@ -38,7 +38,7 @@ function renderText({ settings, ...options } = {}) {
 test.each([
   ['WORK REPORT', 'All clients · January 2027'],
   ['Unpaid work: $90.00 for 1.5 h', 'Compared with Dec 1, 2026 – Dec 21, 2026: +$60.00'],
-  ['Total time: 2.5 h in 5 entries', 'Effective hourly rate: $15.00/h'],
+  ['Total time: 2.5 h in 5 entries', 'What you really earn: $15.00/h'],
   [
     'BY CLASS',
     '- Unpaid: $90.00 · 1.5 h · 3 entries',

@@ -145,16 +145,24 @@ describe('effectiveRate', () => {
   const tenHours = { projectId: PROJECT_ID, durationSec: 36_000 };
   const included = { ...tenHours, workClass: WORK_CLASS.included };
   const projectWork = [included, included, included, tenHours];
+  const range = { startDate: '2027-01-02', endDate: TODAY };
+
+  test('uses included value for a month, even if it holds all activities', () => {
+    expect(createReport(projectWork, { dataset }).effectiveRate.rate).toBe(45);
+  });
 
   test('uses fixed fees if the range covers all activities', () => {
-    expect(createReport(projectWork, { dataset }).effectiveRate).toEqual({
+    expect(createReport(projectWork, { dataset, range }).effectiveRate).toEqual({
       rate: 60,
       hasFixedFee: true,
     });
   });
 
   test('uses included value if an activity is outside the range', () => {
-    const report = createReport([...projectWork, { ...tenHours, date: '2026-12-31' }], { dataset });
+    const report = createReport([...projectWork, { ...tenHours, date: '2026-12-31' }], {
+      dataset,
+      range,
+    });
 
     expect(report.effectiveRate).toEqual({ rate: 45, hasFixedFee: false });
   });
@@ -162,7 +170,11 @@ describe('effectiveRate', () => {
   test("ignores other clients' activities outside the range", () => {
     const otherWork = { clientId: 'client-2', date: '2026-12-31' };
 
-    const report = createReport([...projectWork, otherWork], { dataset, clientId: CLIENT_ID });
+    const report = createReport([...projectWork, otherWork], {
+      dataset,
+      range,
+      clientId: CLIENT_ID,
+    });
 
     expect(report.effectiveRate).toEqual({ rate: 60, hasFixedFee: true });
   });

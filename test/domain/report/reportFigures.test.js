@@ -38,6 +38,13 @@ test('the trend of a single week starts with the seven weeks before it', () => {
   expect(trendWeeks.map((week) => week.totals.unpaid.count)).toEqual([1, 0, 0, 0, 0, 0, 0, 1]);
 });
 
+test('the trend of a period that starts midweek leaves out no day before it', () => {
+  const range = { startDate: '2027-01-20', endDate: '2027-01-21' };
+  const { leadingWeeks } = createFigures([{}, { date: '2027-01-19' }], { range });
+
+  expect(leadingWeeks.at(-1).totals.unpaid.count).toBe(1);
+});
+
 test('the trend of several weeks has only those weeks', () => {
   const { trendWeeks, weeks } = createFigures([{}]);
 

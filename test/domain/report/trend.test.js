@@ -2,7 +2,7 @@ import {
   calculateMovingAverage,
   listDateTicks,
   listValueTicks,
-  thinTicks,
+  downsampleTicks,
 } from 'domain/report/trend';
 import { addCalendarDays, getWeekRange } from 'utils/calendar';
 
@@ -51,5 +51,5 @@ test.each([
 ])('ticks at %j with a minimum gap of %d are thinned to %j', (indexes, minGap, expectedIndexes) => {
   const ticks = indexes.map((index) => ({ index }));
 
-  expect(thinTicks(ticks, minGap).map((tick) => tick.index)).toEqual(expectedIndexes);
+  expect(downsampleTicks(ticks, minGap).map((tick) => tick.index)).toEqual(expectedIndexes);
 });

@@ -23,7 +23,11 @@ export default function TimingFields({ activityId, timing, edits, error, onChang
   const { start, end } = getWallClocks(timing);
 
   const setDuration = (durationSec) => onChange({ ...edits, durationSec, endTime: undefined });
-  const setEndTime = (endTime) => onChange({ date: start.date, startTime: start.time, endTime });
+
+  // Confirming the time that was shown keeps a timer's exact seconds.
+  function setEndTime(endTime) {
+    if (endTime !== end.time) onChange({ date: start.date, startTime: start.time, endTime });
+  }
 
   // Moving the start keeps whichever of the duration and the end is on screen.
   function setStartTime(startTime) {

@@ -7,7 +7,7 @@ import FittedText from 'component/text/FittedText';
 import { SPACING } from 'constants/tokens';
 import { WORK_CLASS } from 'constants/workClasses';
 import { useFormatter } from 'context/FormatterContext';
-import { calculateValueCents, roundUpDuration } from 'domain/valuation';
+import { calculateValueCents, describeDuration } from 'domain/valuation';
 import useData from 'hooks/useData';
 import { formatExactDuration } from 'utils/duration';
 
@@ -17,14 +17,15 @@ export default function ValueFooter({ form, durationSec, rate }) {
   const { formatMoney, formatRate } = useFormatter();
   const { workClass } = form.values;
   const isInternal = workClass === WORK_CLASS.internal;
-  const valuedSec = roundUpDuration(durationSec, roundingMinutes);
   const valueCents = calculateValueCents(
     { durationSec, rateApplied: rate, workClass },
     roundingMinutes,
   );
-  const duration = formatExactDuration(durationSec);
-  const rounding =
-    valuedSec === durationSec ? '' : `, counted as ${formatExactDuration(valuedSec)}`;
+  const duration = describeDuration(
+    durationSec,
+    isInternal ? 0 : roundingMinutes,
+    formatExactDuration,
+  );
 
   return (
     <>
@@ -35,9 +36,7 @@ export default function ValueFooter({ form, durationSec, rate }) {
             {isInternal ? 'No value' : formatMoney(valueCents)}
           </FittedText>
           <AppText variant="caption" color="secondary">
-            {isInternal
-              ? `${duration} of internal work`
-              : `${duration}${rounding} × ${formatRate(rate)}`}
+            {isInternal ? `${duration} of internal work` : `${duration} × ${formatRate(rate)}`}
           </AppText>
         </View>
         <View style={styles.save}>

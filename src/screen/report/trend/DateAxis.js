@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { useFormatter } from 'context/FormatterContext';
-import { listDateTicks, thinTicks } from 'domain/report/trend';
+import { listDateTicks, downsampleTicks } from 'domain/report/trend';
 import useLayout from 'hooks/useLayout';
 
 import AxisLabel from './AxisLabel';
@@ -22,7 +22,7 @@ export default function DateAxis({ weeks, width }) {
   const labels = ticks.map(({ index, date }) => ({ index, text: formatTick(date) }));
   const maxLength = Math.max(...labels.map(({ text }) => text.length));
   const labelWidth = (maxLength * CHARACTER_WIDTH + LABEL_PADDING) * fontScale;
-  const visibleLabels = width > 0 ? thinTicks(labels, labelWidth / spacing) : [];
+  const visibleLabels = width > 0 ? downsampleTicks(labels, labelWidth / spacing) : [];
 
   return (
     <View style={{ height: AXIS_LINE_HEIGHT * fontScale }}>

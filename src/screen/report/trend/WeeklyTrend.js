@@ -77,7 +77,7 @@ function describeTrend(weeks, { formatCount, formatMoney, formatRange }) {
     `${formatMoney(getUnpaidCents(week))} in ${formatRange(week.filter.range)}`;
   const maxCents = Math.max(...weeks.map(getUnpaidCents));
   return [
-    `Unpaid value over ${formatCount(weeks.length, 'week')}`,
+    `Unpaid work over ${formatCount(weeks.length, 'week')}`,
     `From ${describeWeek(weeks[0])} to ${describeWeek(weeks.at(-1))}`,
     `Highest: ${describeWeek(weeks.find((week) => getUnpaidCents(week) === maxCents))}`,
     'Every week is listed under Weekly totals.',
