@@ -51,6 +51,7 @@ export const settingsSchema = v.object({
   currency: v.nullish(v.pipe(v.string(), v.regex(/^[A-Z]{3}$/)), null),
   weekStart: v.optional(v.picklist([0, 1]), 1),
   roundingMinutes: v.optional(v.picklist(ROUNDING_STEPS_MINUTES), 0),
+  hasCsvDecimalComma: v.optional(v.boolean(), false),
   lastBackupAt: v.nullish(datetimeSchema, null),
   backupReminderDismissedAt: v.nullish(datetimeSchema, null),
   lockEnabled: v.optional(v.boolean(), false),

@@ -4,8 +4,9 @@ import { MS_PER_MINUTE } from 'utils/duration';
 import { convertToEpochMs, convertToWallClock, getUtcOffsetMinutes } from 'utils/wallClock';
 
 import { filterDays } from './activityFilter';
-import { listChronologically } from './activityLog';
+import { flattenDays, listChronologically } from './activityLog';
 
+export const WORKDAY_START_TIME = '09:00';
 // A 24-hour activity recorded in the farthest zone can overlap one that is this many days away.
 const OVERLAP_SEARCH_DAYS = 3;
 
@@ -76,7 +77,7 @@ export function applyTimingEdits(timing, { date, startTime, durationSec, endTime
   }
   const endDate = endTime < start.time ? addCalendarDays(start.date, 1) : start.date;
   const endMs = convertToEpochMs({ date: endDate, time: endTime }, displayOffset);
-  return buildTiming(startMs, Math.max(0, Math.round((endMs - startMs) / 1000)), displayOffset);
+  return buildTiming(startMs, Math.max(0, Math.ceil((endMs - startMs) / 1000)), displayOffset);
 }
 
 /**
@@ -91,6 +92,20 @@ export function resolveTiming(original, edits, now) {
   // Whole minutes, as the form shows them, so that entries which appear to touch do not overlap.
   const endMs = now.getTime() - (now.getTime() % MS_PER_MINUTE);
   return applyTimingEdits(buildTiming(endMs - durationSec * 1000, durationSec), edits);
+}
+
+/**
+ * Completes the edits of a new activity on a past day whose start was not set: it follows that
+ * day's other work, since the present time of day says nothing about it.
+ */
+export function addDefaultStart(log, edits, today) {
+  const { date, startTime } = edits;
+  if (!date || date >= today || startTime) return edits;
+  const endTimes = flattenDays(filterDays(log, { range: { startDate: date, endDate: date } }))
+    .map((activity) => getWallClocks(activity).end)
+    .filter((end) => end.date === date)
+    .map((end) => end.time);
+  return { ...edits, startTime: endTimes.sort().at(-1) ?? WORKDAY_START_TIME };
 }
 
 /** Returns the message for a finished Timing that breaks a rule at the Date `now`, or null. */

@@ -1,4 +1,5 @@
 import {
+  addDefaultStart,
   applyTimingEdits,
   findOverlaps,
   getTimingError,
@@ -78,4 +79,20 @@ describe('overlaps with 09:00 to 09:30', () => {
     const { activityLog } = createData({ activities: [activity, createActivity(fields)] });
     expect(findOverlaps(activityLog, activity)).toHaveLength(expectedCount);
   });
+});
+
+test('an end time is kept as typed when the start has milliseconds', () => {
+  const timing = applyTimingEdits(createActivity({ time: '09:00:41.700' }), { endTime: '10:45' });
+  expect(getWallClocks(timing).end.time).toBe('10:45');
+});
+
+test.each([
+  ['2027-01-19', '09:00'],
+  ['2027-01-20', '14:30'],
+  [TODAY, undefined],
+])('a new activity on %s starts by default at %s', (date, expectedTime) => {
+  const { activityLog } = createData({
+    activities: [createActivity({ date: '2027-01-20', time: '14:00' })],
+  });
+  expect(addDefaultStart(activityLog, { date }, TODAY).startTime).toBe(expectedTime);
 });

@@ -28,6 +28,7 @@ export const backupSettingsSchema = v.pick(settingsSchema, [
   'currency',
   'weekStart',
   'roundingMinutes',
+  'hasCsvDecimalComma',
   'lastBackupAt',
   'backupReminderDismissedAt',
 ]);

@@ -6,12 +6,13 @@ import { AppError } from 'utils/errors';
 import { listAllActivities } from '../activityLog';
 import { findActiveAudit, getAuditState } from '../audit';
 import { reviseRecord } from '../changes';
+import { createActivityMerger } from './mergeActivities';
 import { isMissingOrNewer, mergeNamedRecords } from './mergeRecords';
 
 /**
  * @typedef {object} RestorePlan
- * @property {import('../changes').Change} change It removes nothing, and has `settings` only on a
- *   phone without activities.
+ * @property {import('../changes').Change} change It removes nothing. On a phone with activities
+ *   it changes no setting that has been set.
  * @property {Record<string, { addedCount: number, updatedCount: number }>} counts By collection.
  * @property {boolean} hasChanges
  * @property {boolean} hasCurrencyConflict Whether the backup's amounts would be relabeled.
@@ -33,18 +34,21 @@ export async function planRestore(data, { backup, onProgress }, { now }) {
   };
   const { clients, projects, reassignActivity } = mergeAssignments(data, backup);
   const audits = listAuditsToStore(data.audits, backup.audits, now);
+  const mergeActivity = createActivityMerger(localById.activities, backup.activities);
   const activities = [];
   await forEachInBatches(
     backup.activities,
     (activity) => {
-      const localActivity = localById.activities.get(activity.id);
-      if (isMissingOrNewer(activity, localActivity)) activities.push(reassignActivity(activity));
+      const mergedActivity = mergeActivity(reassignActivity(activity));
+      if (mergedActivity) activities.push(mergedActivity);
     },
     onProgress,
   );
 
   const hasActivities = localById.activities.size > 0;
-  const change = hasActivities ? {} : { settings: restoreSettings(data.settings, backup) };
+  const change = hasActivities
+    ? fillUnsetSettings(data.settings, backup)
+    : { settings: restoreSettings(data.settings, backup) };
   const counts = {};
   for (const [name, put] of Object.entries({ clients, projects, audits, activities })) {
     const updatedCount = put.filter(({ id }) => localById[name].has(id)).length;
@@ -119,6 +123,14 @@ function listAuditsToStore(localAudits, backupAudits, now) {
 // The restored file is itself the latest backup of everything that the phone then holds.
 function restoreSettings(localSettings, backup) {
   return { ...localSettings, ...backup.settings, lastBackupAt: backup.createdAt };
+}
+
+// Otherwise new work would be priced at 0 after an import followed by a restore.
+function fillUnsetSettings(localSettings, backup) {
+  const defaultRate = localSettings.defaultRate || backup.settings.defaultRate;
+  const currency = localSettings.currency ?? backup.settings.currency;
+  if (defaultRate === localSettings.defaultRate && currency === localSettings.currency) return {};
+  return { settings: { ...localSettings, defaultRate, currency } };
 }
 
 // Amounts without a currency are bare numbers, which conflict with no currency.

@@ -1,7 +1,7 @@
 import { forEachInBatches, splitProgress } from 'utils/batches';
 import { addCalendarDays } from 'utils/calendar';
 import { indexById } from 'utils/collections';
-import { MS_PER_MINUTE } from 'utils/duration';
+import { MS_PER_MINUTE, SECONDS_PER_HOUR } from 'utils/duration';
 import { normalizeName } from 'utils/names';
 
 import { filterDays } from '../activityFilter';
@@ -15,6 +15,8 @@ import { memoize } from './memoize';
 const NOTE_PREFIX = /^[\s'-]+/;
 
 const hasStart = ({ start }) => start !== null;
+// An earlier import made up the start of an activity that has an importKey.
+const hasRecordedStart = ({ importKey }) => importKey === undefined;
 const hasClient = ({ client }) => client !== '';
 
 /**
@@ -27,12 +29,26 @@ const MATCH_RULES = [
   { fields: ['importKey'], isApplicable: (row) => !hasStart(row) },
   { fields: ['start', 'client', 'durationSec', 'text'], isApplicable: hasStart },
   { fields: ['start', 'client', 'text'], isApplicable: hasStart },
-  { fields: ['start', 'hasRecordedStart', 'client', 'durationSec'], isApplicable: hasStart },
+  {
+    fields: ['start', 'client', 'durationSec'],
+    isApplicable: hasStart,
+    isCandidate: hasRecordedStart,
+  },
   {
     fields: ['start', 'durationSec', 'text'],
     isApplicable: (row) => hasStart(row) && (row.text !== '' || !hasClient(row)),
   },
   { fields: ['localDate', 'client', 'durationSec', 'text'], isApplicable: (row) => !hasStart(row) },
+  // Another tracker's copy of the same work, in decimal hours and without a start time.
+  {
+    fields: ['localDate', 'client', 'decimalHours', 'text'],
+    isApplicable: (row) => !hasStart(row),
+  },
+  {
+    fields: ['localDate', 'client', 'decimalHours', 'text'],
+    isApplicable: hasStart,
+    isCandidate: (stored) => !hasRecordedStart(stored),
+  },
 ];
 
 function listNearbyActivities(activityLog, entries) {
@@ -62,11 +78,10 @@ function createFingerprinters(data, isUtc, answers) {
     return {
       entry,
       importKey,
-      // An earlier import made up the start of an activity that has an importKey.
-      hasRecordedStart: importKey === undefined,
       start: startMs === null ? null : Math.floor(startMs / MS_PER_MINUTE) + offsetMinutes,
       localDate: entry.localDate,
       durationSec: entry.durationSec,
+      decimalHours: (entry.durationSec / SECONDS_PER_HOUR).toFixed(2),
       client: normalizeText(entry.clientName || fallbackClientName),
       text: `${normalizeText(entry.projectName)}\n${normalizeText(note)}`.trim(),
       isMatched: false,
@@ -87,9 +102,12 @@ function createFingerprinters(data, isUtc, answers) {
 }
 
 /** Pairs fingerprints that are equal under a rule, and sets `isMatched` on both of each pair. */
-async function markMatches(rowFingerprints, storedFingerprints, { fields, isApplicable }) {
+async function markMatches(rowFingerprints, storedFingerprints, rule) {
+  const { fields, isApplicable, isCandidate = () => true } = rule;
   const rows = rowFingerprints.filter((row) => !row.isMatched && isApplicable(row));
-  const candidates = storedFingerprints.filter((stored) => !stored.isMatched);
+  const candidates = storedFingerprints.filter(
+    (stored) => !stored.isMatched && isCandidate(stored),
+  );
   if (rows.length === 0 || candidates.length === 0) return;
 
   const getKey = (fingerprint) => fields.map((field) => fingerprint[field]).join('\t');

@@ -3,7 +3,7 @@ import { addCalendarDays } from 'utils/calendar';
 import { groupByKey } from 'utils/collections';
 import { convertToEpochMs } from 'utils/wallClock';
 
-const WORKDAY_START_TIME = '09:00';
+import { WORKDAY_START_TIME } from '../timing';
 
 const getEpochMs = (date, time) => convertToEpochMs({ date, time }, null);
 const getDurationMs = (entry) => entry.durationSec * 1000;

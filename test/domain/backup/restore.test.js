@@ -309,3 +309,28 @@ test('a client added by name on a new phone gains the rate and note in the backu
 
   expect(data.clients).toMatchObject([{ id: 'new-phone', rate: 90, note: 'Pays late' }]);
 });
+
+describe('on a phone that imported the same work again', () => {
+  const imported = createActivity({ workClass: null, createdAt: LATER, updatedAt: LATER });
+  const localDataset = { settings: { defaultRate: 0 }, activities: [imported] };
+  const backupDataset = { settings: { currency: 'GBP' }, activities: [createActivity()] };
+
+  test('the work counts once, with the class in the backup', async () => {
+    const { activities } = await restoreDataset(localDataset, backupDataset);
+
+    expect(activities).toMatchObject([{ id: imported.id, workClass: 'unpaid_out_of_scope' }]);
+  });
+
+  test('a second restore changes nothing', async () => {
+    const data = createData(await restoreDataset(localDataset, backupDataset));
+    const backup = await createBackup(backupDataset);
+
+    expect((await planRestore(data, { backup }, createCommandContext())).hasChanges).toBe(false);
+  });
+
+  test('an unset rate and currency are restored', async () => {
+    const { settings } = await restoreDataset(localDataset, backupDataset);
+
+    expect(settings).toMatchObject({ defaultRate: 60, currency: 'GBP' });
+  });
+});

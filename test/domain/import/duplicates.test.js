@@ -146,3 +146,10 @@ describe('a row without a start time', () => {
     expect(await listNewRowNumbers(importer, ['2026-03-02,09:00,1,Harbor,Icons'])).toEqual([2]);
   });
 });
+
+test.each([
+  ['2026-03-02,14:00,1:19:55,Harbor,Logo', '2026-03-02,,1.33,Harbor,Logo'],
+  ['2026-03-02,,1.33,Harbor,Logo', '2026-03-02,14:00,1:19:55,Harbor,Logo'],
+])('after "%s", another tracker’s "%s" is the same work', async (storedRow, row) => {
+  expect(await listNewRowNumbers(await importRows([storedRow]), [row])).toEqual([]);
+});
