@@ -65,5 +65,7 @@ export async function swipeLeft(page, locator) {
 
   await sendTouch('touchStart', 0);
   for (let distance = 20; distance <= 160; distance += 20) await sendTouch('touchMove', distance);
+  // Lifting a moving finger starts a fling, and Chromium drops the tap that would stop one.
+  await page.waitForTimeout(200);
   await sendTouch('touchEnd', 160);
 }

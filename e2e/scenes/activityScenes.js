@@ -125,6 +125,14 @@ export default [
   },
   { name: 'classify', performSteps: (page) => tapButtons(page, /awaiting classification/, 'Skip') },
   {
+    name: 'classify-backlog',
+    getDataset: (dataset) => ({
+      ...dataset,
+      activities: dataset.activities.map((activity) => ({ ...activity, workClass: null })),
+    }),
+    performSteps: (page) => tapButtons(page, /awaiting classification/),
+  },
+  {
     name: 'classify-finished',
     performSteps: (page) => tapButtons(page, /awaiting classification/, 'Skip', 'Skip', 'Skip'),
   },

@@ -50,5 +50,5 @@ export default [
     name: 'client-delete-refused',
     performSteps: (page) => openClient(page, 'Edit', 'Delete client'),
   },
-  { name: 'project-edit', performSteps: (page) => openClient(page, /fixed fee/) },
+  { name: 'project-edit', performSteps: (page) => openClient(page, /^Edit Brand refresh/) },
 ];

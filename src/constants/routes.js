@@ -8,6 +8,7 @@ export const ROUTES = {
   activitySplit: 'ActivitySplit',
   /** { filter? } */
   activityList: 'ActivityList',
+  /** { createdAt? } limits the queue to one import. */
   classify: 'Classify',
   clients: 'Clients',
   archivedClients: 'ArchivedClients',

@@ -45,7 +45,7 @@ export function FeedbackProvider({ children }) {
  *   dismissMessage: () => void,
  *   askConfirmation: (request: {
  *     title: string, message: string, confirmLabel: string, cancelLabel?: string,
- *     isDestructive?: boolean,
+ *     isDestructive?: boolean, isAnswerRequired?: boolean,
  *   }) => Promise<boolean>,
  *   adjustFooterHeight: (delta: number) => void,
  * }}

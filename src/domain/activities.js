@@ -1,3 +1,4 @@
+import { getLocalDate } from 'utils/calendar';
 import { AppError } from 'utils/errors';
 
 import { findActivity } from './activityLog';
@@ -5,7 +6,7 @@ import { getAssignmentError } from './assignment';
 import { createRecordMetadata, reviseRecord } from './changes';
 import { resolveEditedRate, resolveRateByIds } from './rates';
 import { activitySchema, validateRecord } from './schemas';
-import { getTimingError, resolveTiming } from './timing';
+import { addDefaultStart, getTimingError, resolveTiming } from './timing';
 
 /** Returns the activity with `id`, or throws an AppError if it has been deleted. */
 export function getActivity(data, id) {
@@ -32,7 +33,8 @@ export function buildActivity(data, fields, context) {
 
 /** Command: adds a finished activity. `timingEdits` are those of resolveTiming. */
 export function addActivity(data, { timingEdits, ...fields }, context) {
-  const timing = resolveTiming(null, timingEdits, context.now);
+  const edits = addDefaultStart(data.activityLog, timingEdits, getLocalDate(context.now));
+  const timing = resolveTiming(null, edits, context.now);
   const activity = buildActivity(data, { ...fields, ...timing }, context);
   return addNewActivity(data, activity, getTimingError(timing, context.now));
 }

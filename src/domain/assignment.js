@@ -61,12 +61,13 @@ export function getAvailableAssignment(data, { clientId, projectId }) {
 
 /**
  * Returns the Assignment to preselect: that of the last activity created, else the only client.
+ * A client's first activity gets its project if it has exactly one.
  * @param {import('./changes').AppData} data
  * @param {string} [clientId] Limits the choice to this client.
  * @returns {Assignment}
  */
 export function getDefaultAssignment(data, clientId) {
-  let lastCreated = { clientId, projectId: null, createdAt: '' };
+  let lastCreated = { clientId: null, projectId: null, createdAt: '' };
   const { days, uncounted } = data.activityLog;
   [...flattenDays(days.slice(-SEARCHED_DAY_COUNT)), ...uncounted].forEach((activity) => {
     if (clientId && activity.clientId !== clientId) return;
@@ -74,7 +75,15 @@ export function getDefaultAssignment(data, clientId) {
   });
 
   const assignment = getAvailableAssignment(data, lastCreated);
-  if (assignment.clientId || clientId) return assignment;
-  const activeClients = listActiveClients(data.clients);
-  return { clientId: activeClients.length === 1 ? activeClients[0].id : null, projectId: null };
+  return assignment.clientId ? assignment : getOnlyAssignment(data, clientId);
+}
+
+function getOnlyAssignment(data, clientId) {
+  const options = listAvailableAssignments(data).filter(
+    (option) => !clientId || option.clientId === clientId,
+  );
+  const projectOptions = options.filter((option) => option.project);
+  if (options.length - projectOptions.length !== 1) return { clientId: null, projectId: null };
+  const projectId = projectOptions.length === 1 ? projectOptions[0].projectId : null;
+  return { clientId: options[0].clientId, projectId };
 }

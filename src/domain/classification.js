@@ -27,6 +27,19 @@ export function listAwaitingActivities(log) {
   ];
 }
 
+/** Returns the first of `activities` and those with its class, client, project and non-empty note. */
+export function listSimilarActivities(activities) {
+  const [first] = activities;
+  if (!first?.note) return activities.slice(0, 1);
+  return activities.filter(
+    ({ clientId, projectId, workClass, note }) =>
+      clientId === first.clientId &&
+      projectId === first.projectId &&
+      workClass === first.workClass &&
+      note === first.note,
+  );
+}
+
 // Starts from the stored records, so edits made since `activities` were read are kept.
 function setWorkClasses(days, activities, getWorkClass, now) {
   const workClassById = new Map();

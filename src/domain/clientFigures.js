@@ -1,4 +1,3 @@
-import { getMonthRange } from 'utils/calendar';
 import { findById, groupByKey } from 'utils/collections';
 import { sortByName } from 'utils/names';
 
@@ -66,9 +65,8 @@ export function buildClientFigures({ projects, activityLog, settings }, clientId
   };
 }
 
-/** Returns a client's `range`, `totals` and `effectiveRate` for the month of `today`. */
-export function buildClientMonthFigures(data, clientId, today) {
-  const range = getMonthRange(today);
+/** Returns a client's `range`, `totals` and `effectiveRate` for one month's DateRange. */
+export function buildClientMonthFigures(data, clientId, range) {
   const totals = calculateFilteredTotals(data, { clientId, range });
   return { range, totals, effectiveRate: calculateEffectiveRate([{ totals }]) };
 }

@@ -1,5 +1,5 @@
 import { AWAITING_CLASSES } from 'constants/workClasses';
-import { getMonthRange } from 'utils/calendar';
+import { getMonthRange, getPreviousMonthRange } from 'utils/calendar';
 
 import { listLatestActivities } from './activityLog';
 import { calculateFilteredTotals, calculateTotals } from './totals';
@@ -14,6 +14,7 @@ const awaitingSumByDay = new WeakMap();
  * @param {string} today
  * @returns {{
  *   monthTotals: object,
+ *   previousMonthTotals: object,
  *   awaitingSum: { count: number, valueCents: number },
  *   recentActivities: object[],
  * }} `awaitingSum` covers all dates.
@@ -29,6 +30,7 @@ export function buildHomeFigures(data, today) {
 
   return {
     monthTotals: calculateFilteredTotals(data, { range: getMonthRange(today) }),
+    previousMonthTotals: calculateFilteredTotals(data, { range: getPreviousMonthRange(today) }),
     awaitingSum,
     recentActivities: listLatestActivities(days, RECENT_ACTIVITY_COUNT),
   };

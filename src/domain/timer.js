@@ -2,7 +2,7 @@ import { SECONDS_PER_HOUR } from 'utils/duration';
 import { AppError } from 'utils/errors';
 
 import { addNewActivity, buildActivity, getActivity, putRevisedActivity } from './activities';
-import { listLatestActivities } from './activityLog';
+import { isValidDuration, listLatestActivities } from './activityLog';
 import { getAssignmentError } from './assignment';
 import { reviseRecord } from './changes';
 import { resolveRateByIds } from './rates';
@@ -30,6 +30,15 @@ export function getElapsedSec(timer, nowMs) {
 export function getTimerProblem(timer, nowMs) {
   if (nowMs < Date.parse(timer.startedAt)) return 'clock_moved_back';
   return getElapsedSec(timer, nowMs) > LONG_TIMER_SEC ? 'running_long' : null;
+}
+
+/**
+ * Returns why a finished activity's duration needs a look, or null. 'zero' and 'too_long' keep it
+ * out of totals; 'long' marks an unclassified one that may be a forgotten timer.
+ */
+export function getDurationProblem({ durationSec, workClass }) {
+  if (!isValidDuration(durationSec)) return durationSec === 0 ? 'zero' : 'too_long';
+  return workClass === null && durationSec > LONG_TIMER_SEC ? 'long' : null;
 }
 
 /** Command: starts the timer for `{ clientId, projectId, category, note? }`. */

@@ -43,6 +43,11 @@ export function getMonthRange(date) {
   return { startDate: `${date.slice(0, 7)}-01`, endDate: getLocalDate(endOfMonth(parseISO(date))) };
 }
 
+/** Returns the DateRange of the month before the one that contains `date`. */
+export function getPreviousMonthRange(date) {
+  return getMonthRange(addCalendarDays(getMonthRange(date).startDate, -1));
+}
+
 /** Returns the DateRange of the year that contains `date`. */
 export function getYearRange(date) {
   const year = date.slice(0, 4);

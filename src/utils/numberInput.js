@@ -17,7 +17,10 @@ export function parseNumberInput(text, groupingSeparator) {
 
   const ambiguousMark = ONE_MARK_BEFORE_THREE_DIGITS.exec(input)?.[1];
   if (ambiguousMark && ambiguousMark !== groupingSeparator) {
-    return { value: null, error: 'Use at most two decimals, and no thousands separator.' };
+    return {
+      value: null,
+      error: 'Use at most two decimals. If you mean thousands, leave the mark out.',
+    };
   }
 
   const match = PLAIN_NUMBER.exec(input) ?? GROUPED_NUMBER.exec(input);

@@ -3,7 +3,7 @@ export function joinDetails(...parts) {
   return parts.filter(Boolean).join(' · ');
 }
 
-/** Joins each number to its unit of time with a no-break space, so that they wrap together. */
+/** Puts no-break spaces inside durations such as "2 h 30 min", so that each wraps as a whole. */
 export function bindTimeUnits(text) {
-  return text.replace(/(\d) (h|min|s)\b/g, '$1\u00a0$2');
+  return text.replace(/(\d h )?\d+ (h|min|s)\b/g, (duration) => duration.replaceAll(' ', '\u00a0'));
 }

@@ -85,7 +85,7 @@ test('changing a project rate keeps the value of an earlier entry', async () => 
   await pressButton('Clients');
   await pressButton(/Harbor Studio/);
 
-  await pressButton('100.00/h');
+  await pressButton('Edit Brand refresh');
   typeText('Hourly rate', '120');
   await pressButton('Save');
 

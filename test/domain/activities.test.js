@@ -85,6 +85,17 @@ describe('the default assignment', () => {
     expect(getDefaultAssignment(data)).toEqual({ clientId: CLIENT_ID, projectId: null });
   });
 
+  test('is the only project of the only client before any work', () => {
+    expect(getDefaultAssignment(createData({ projects: [createProject()] })).projectId).toBe(
+      PROJECT_ID,
+    );
+  });
+
+  test('is not another client when the requested one is archived', () => {
+    const data = createData({ clients: [{ ...clients[0], archived: true }, clients[1]] });
+    expect(getDefaultAssignment(data, CLIENT_ID).clientId).toBeNull();
+  });
+
   test('names no client among several that have no work', () => {
     expect(getDefaultAssignment(createData({ clients })).clientId).toBeNull();
   });

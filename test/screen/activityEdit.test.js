@@ -185,6 +185,18 @@ describe('saving', () => {
     expect(await readActivities(services)).toHaveLength(3);
   });
 
+  test('an entry on an earlier day offers to add another after it', async () => {
+    await openNewEntry();
+    await pickDateTime('Date', '2027-01-04');
+    await pressRadio('2 h');
+    await pressButton('Save');
+
+    await pressButton('Add another');
+
+    expect(screen.getByText('Jan 4')).toBeVisible();
+    expect(screen.getByText('11:00 AM')).toBeVisible();
+  });
+
   test('a double tap saves once', async () => {
     const services = await openNewEntry();
     await pressRadio('15 min');

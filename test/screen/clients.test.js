@@ -116,12 +116,21 @@ describe('projects', () => {
     expect(screen.getAllByRole('radio')).toHaveLength(1);
   });
 
+  test('a project opens its entries', async () => {
+    await openClient({
+      projects: [createProject()],
+      activities: [createActivity({ projectId: PROJECT_ID }), createActivity()],
+    });
+    await pressButton('0.5 h unpaid');
+    expect(screen.getByText('1 entry · 0.5 h')).toBeVisible();
+  });
+
   test('deleting a project with entries offers to close it', async () => {
     const services = await openClient({
       projects: [createProject()],
       activities: [createActivity({ projectId: PROJECT_ID })],
     });
-    await pressButton('0.5 h unpaid');
+    await pressButton('Edit Brand refresh');
     await pressButton('Delete project');
     await pressButton('Close project');
     expect((await readStoredData(services)).projects).toMatchObject([{ status: 'closed' }]);

@@ -78,6 +78,14 @@ describe('CSV', () => {
     expect((await shareFile(services)).content).toContain('"60,00";"30,00"');
   });
 
+  test('remembers the separator', async () => {
+    await openFromReports(DATASET, { locale: GERMAN_LOCALE });
+    await pickOption('Separator', 'Semicolon');
+    await pressButton('Back');
+    await pressButton('Export');
+    expect(screen.getByText('Semicolon')).toBeVisible();
+  });
+
   test('offers no separator elsewhere', async () => {
     await openFromReports();
     expect(screen.queryByText('Separator')).toBeNull();
@@ -240,4 +248,9 @@ describe('outcome', () => {
     await pressButton('Share');
     expect(print.createPdf).toHaveBeenCalledTimes(1);
   });
+});
+
+test('a client summary counts the unclassified entries that it leaves out', async () => {
+  await openFromClient({ activities: [createActivity(), createActivity({ workClass: null })] });
+  expect(screen.getByText('1 unclassified entry left out')).toBeVisible();
 });

@@ -204,3 +204,9 @@ describe('after a change of time zone', () => {
     expect(timeZone.reloadApp).toHaveBeenCalledTimes(1);
   });
 });
+
+test('early in a month, Home links to the previous month’s report', async () => {
+  await renderApp({ activities: [createActivity()] }, { now: new Date(2027, 1, 1, 9) });
+  await pressButton('30.00 unpaid last month');
+  expect(screen.getByRole('button', { name: /^Unpaid work: 30.00/ })).toBeVisible();
+});

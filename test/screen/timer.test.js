@@ -159,3 +159,9 @@ test('after the clock moved back, the entry counts once its duration is correcte
 
   expect(getHomeHeadline()).toHaveTextContent('30.00');
 });
+
+test('stopping a timer after over 12 hours asks for the end time', async () => {
+  await renderApp({ activities: [createTimer({ date: '2027-01-20', time: '17:00' })] });
+  await pressButton('Stop');
+  expect(screen.getByRole('button', { name: /^End: 2:00.PM, next day/ })).toBeVisible();
+});

@@ -4,16 +4,23 @@ import SpreadRow from 'component/layout/SpreadRow';
 import AppText from 'component/text/AppText';
 import FittedText from 'component/text/FittedText';
 import { useFormatter } from 'context/FormatterContext';
+import useData from 'hooks/useData';
 
 import Card from './Card';
 
 /** The result of calculateEffectiveRate with its explanation; nothing if that is null. */
-export default function EffectiveRateCard({ effectiveRate }) {
+export default function EffectiveRateCard({ effectiveRate, clientId }) {
   const { formatRate } = useFormatter();
+  const { projects } = useData();
   if (!effectiveRate) return null;
+  const hasUncountedFee =
+    !effectiveRate.hasFixedFee &&
+    projects.some(
+      (project) => project.fixedFee !== null && (!clientId || project.clientId === clientId),
+    );
   const income = effectiveRate.hasFixedFee
-    ? 'Fixed fees and other pay'
-    : 'Billable and included pay';
+    ? 'Fixed fees and hourly pay'
+    : 'Billable and included hours at your rates';
 
   return (
     <Card accessible style={styles.card}>
@@ -23,6 +30,7 @@ export default function EffectiveRateCard({ effectiveRate }) {
       </SpreadRow>
       <AppText variant="caption" color="secondary">
         {`${income}, spread over your goodwill and unpaid hours too.`}
+        {hasUncountedFee && ' Fixed fees count only in All time.'}
       </AppText>
     </Card>
   );

@@ -1,14 +1,19 @@
 import { useState } from 'react';
 
 import DateTimeField from 'component/input/DateTimeField';
-import FieldError from 'component/input/FieldError';
 import FieldGroup from 'component/input/FieldGroup';
 import OptionTile from 'component/input/OptionTile';
 import Grid from 'component/layout/Grid';
 import { useToday } from 'context/TodayContext';
 import { getAllTimeRange } from 'domain/activityLog';
 import useData from 'hooks/useData';
-import { addCalendarDays, getMonthRange, getWeekRange, getYearRange } from 'utils/calendar';
+import {
+  addCalendarDays,
+  getMonthRange,
+  getPreviousMonthRange,
+  getWeekRange,
+  getYearRange,
+} from 'utils/calendar';
 
 import Dialog from './Dialog';
 
@@ -20,7 +25,10 @@ export default function DateRangeDialog({ selectedValue, onSelect, onDismiss }) 
   const today = useToday();
   const shortcuts = listShortcuts(useData(), today);
   const [range, setRange] = useState(selectedValue ?? getMonthRange(today));
-  const isReversed = range.endDate < range.startDate;
+
+  function changeStartDate(startDate) {
+    setRange({ startDate, endDate: startDate > range.endDate ? startDate : range.endDate });
+  }
 
   function selectRange(selectedRange) {
     onSelect(selectedRange);
@@ -30,7 +38,7 @@ export default function DateRangeDialog({ selectedValue, onSelect, onDismiss }) 
   return (
     <Dialog
       title="Choose dates"
-      action={{ label: 'Apply', isDisabled: isReversed, onPress: () => selectRange(range) }}
+      action={{ label: 'Apply', onPress: () => selectRange(range) }}
       onDismiss={onDismiss}
     >
       <Grid columnCount={2}>
@@ -48,26 +56,25 @@ export default function DateRangeDialog({ selectedValue, onSelect, onDismiss }) 
           mode="date"
           label="From"
           value={range.startDate}
-          onChange={(startDate) => setRange({ ...range, startDate })}
+          onChange={changeStartDate}
         />
         <DateTimeField
           mode="date"
           label="To"
           value={range.endDate}
+          minimumDate={range.startDate}
           onChange={(endDate) => setRange({ ...range, endDate })}
         />
       </FieldGroup>
-      {isReversed && <FieldError message="The last day is before the first. Change one of them." />}
     </Dialog>
   );
 }
 
 function listShortcuts({ settings, activityLog }, today) {
-  const thisMonth = getMonthRange(today);
   const thisYear = getYearRange(today);
   return [
-    { label: 'This month', range: thisMonth },
-    { label: 'Last month', range: getMonthRange(addCalendarDays(thisMonth.startDate, -1)) },
+    { label: 'This month', range: getMonthRange(today) },
+    { label: 'Last month', range: getPreviousMonthRange(today) },
     { label: 'This year', range: thisYear },
     { label: 'Last year', range: getYearRange(addCalendarDays(thisYear.startDate, -1)) },
     { label: 'This week', range: getWeekRange(today, settings.weekStart) },

@@ -25,6 +25,7 @@ const PADDING = 20;
  * @param {object} [props.action] Button props of the main action.
  * @param {?string} [props.cancelLabel] null omits the button that calls `onDismiss`.
  * @param {boolean} [props.hasUnsavedInput] Makes the backdrop and Android Back ask first.
+ * @param {boolean} [props.isAnswerRequired] Makes the backdrop ignore taps.
  * @param {import('react').ReactNode} [props.list] A list that scrolls itself, below `children`.
  */
 export default function Dialog({
@@ -34,6 +35,7 @@ export default function Dialog({
   action,
   cancelLabel = 'Cancel',
   hasUnsavedInput = false,
+  isAnswerRequired = false,
   list,
   onDismiss,
   children,
@@ -73,7 +75,8 @@ export default function Dialog({
       >
         <Modal
           visible={isVisible}
-          dismissable={!isCovered}
+          dismissable={!isCovered && !isAnswerRequired}
+          dismissableBackButton={!isCovered}
           overlayAccessibilityLabel="Close dialog"
           onDismiss={requestDismissal}
           style={styles.modal}

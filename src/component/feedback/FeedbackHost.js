@@ -21,6 +21,7 @@ export default function FeedbackHost() {
           title={confirmation.title}
           message={confirmation.message}
           cancelLabel={confirmation.cancelLabel}
+          isAnswerRequired={confirmation.isAnswerRequired}
           action={{
             label: confirmation.confirmLabel,
             variant: confirmation.isDestructive ? 'danger' : 'primary',

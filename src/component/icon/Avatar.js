@@ -10,7 +10,7 @@ const TONES = ['included', 'billable', 'awaiting', 'goodwill', 'primary'];
 export default function Avatar({ name }) {
   const nameHash = [...name].reduce((sum, character) => sum + character.codePointAt(0), 0);
   const tone = TONES[nameHash % TONES.length];
-  const words = name.split(/\s+/).slice(0, 2);
+  const words = (name.match(/[\p{L}\p{N}]\S*/gu) ?? [name]).slice(0, 2);
   const initials = words.map(([firstCharacter]) => firstCharacter).join('');
 
   return (

@@ -13,8 +13,8 @@ export default function Gradient({ style, children }) {
       end={{ x: 1, y: 1 }}
       style={[styles.gradient, style]}
     >
-      <View style={[styles.circle, styles.topRight, { backgroundColor: glows[0] }]} />
-      <View style={[styles.circle, styles.bottomLeft, { backgroundColor: glows[1] }]} />
+      <View style={[styles.topRight, { backgroundColor: glows[0] }]} />
+      <View style={[styles.bottomLeft, { backgroundColor: glows[1] }]} />
       {children}
     </LinearGradient>
   );
@@ -22,7 +22,21 @@ export default function Gradient({ style, children }) {
 
 const styles = StyleSheet.create({
   gradient: { overflow: 'hidden' },
-  circle: { position: 'absolute', width: 220, height: 220, borderRadius: 110 },
-  topRight: { top: -80, right: -50 },
-  bottomLeft: { bottom: -130, left: -90 },
+  topRight: {
+    position: 'absolute',
+    top: -110,
+    right: -50,
+    width: 220,
+    height: 220,
+    borderRadius: 110,
+  },
+  bottomLeft: {
+    position: 'absolute',
+    bottom: 0,
+    left: -70,
+    width: 180,
+    height: 90,
+    borderTopLeftRadius: 90,
+    borderTopRightRadius: 90,
+  },
 });

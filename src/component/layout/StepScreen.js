@@ -1,8 +1,4 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { StyleSheet, View } from 'react-native';
-
-import { SPACING } from 'constants/tokens';
-import useDoubleTapWindow from 'hooks/useDoubleTapWindow';
 
 import Screen from './Screen';
 
@@ -17,28 +13,13 @@ function shortenFileName(name) {
 }
 
 /** A step for `file`. With `onBack`, the back button, gesture and Android Back call it instead. */
-export default function StepScreen({ file, footer, onBack, ...screenProps }) {
+export default function StepScreen({ file, onBack, ...screenProps }) {
   const navigation = useNavigation();
-  // Each step's button appears where the last one was, so a double tap would press both.
-  const isFooterDisabled = useDoubleTapWindow();
 
   usePreventRemove(Boolean(onBack), ({ data: { action } }) => {
     if (BACK_ACTION_TYPES.includes(action.type)) onBack();
     else navigation.dispatch(action);
   });
 
-  return (
-    <Screen
-      subtitle={shortenFileName(file.name)}
-      footer={
-        footer && <View style={[styles.footer, isFooterDisabled && styles.disabled]}>{footer}</View>
-      }
-      {...screenProps}
-    />
-  );
+  return <Screen subtitle={shortenFileName(file.name)} {...screenProps} />;
 }
-
-const styles = StyleSheet.create({
-  footer: { gap: SPACING.sm },
-  disabled: { pointerEvents: 'none' },
-});

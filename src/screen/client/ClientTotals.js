@@ -10,9 +10,11 @@ import { ROUTES } from 'constants/routes';
 import { useToday } from 'context/TodayContext';
 import { buildClientMonthFigures } from 'domain/clientFigures';
 import useData from 'hooks/useData';
+import { getMonthRange, getPreviousMonthRange } from 'utils/calendar';
 
 const PERIOD_OPTIONS = [
   { value: 'month', label: 'This month' },
+  { value: 'lastMonth', label: 'Last month' },
   { value: 'allTime', label: 'All time' },
 ];
 
@@ -22,8 +24,9 @@ export default function ClientTotals({ clientId, allTimeFigures }) {
   const data = useData();
   const today = useToday();
   const [period, setPeriod] = useState('month');
+  const month = period === 'month' ? getMonthRange(today) : getPreviousMonthRange(today);
   const { range, totals, effectiveRate } =
-    period === 'month' ? buildClientMonthFigures(data, clientId, today) : allTimeFigures;
+    period === 'allTime' ? allTimeFigures : buildClientMonthFigures(data, clientId, month);
 
   const openSummary = () =>
     navigation.navigate(ROUTES.export, { format: 'summary', clientId, range });
@@ -38,16 +41,20 @@ export default function ClientTotals({ clientId, allTimeFigures }) {
       />
       <TotalsCard
         totals={totals}
-        filter={period === 'month' ? { clientId, range } : { clientId }}
-        accessory={<LinkButton icon="share-outline" label="Client summary" onPress={openSummary} />}
+        filter={period === 'allTime' ? { clientId } : { clientId, range }}
+        accessory={
+          totals.all.count > 0 && (
+            <LinkButton icon="share-outline" label="Client summary" onPress={openSummary} />
+          )
+        }
       >
         {totals.all.count === 0 && (
           <AppText variant="caption" color="secondary">
-            No work recorded this month
+            No work recorded in this period
           </AppText>
         )}
       </TotalsCard>
-      <EffectiveRateCard effectiveRate={effectiveRate} />
+      <EffectiveRateCard effectiveRate={effectiveRate} clientId={clientId} />
     </>
   );
 }

@@ -12,6 +12,8 @@ import ProjectRow from './ProjectRow';
 export default function ProjectList({ clientId, rows }) {
   const navigation = useNavigation();
   const openForm = (projectId) => navigation.navigate(ROUTES.projectEdit, { clientId, projectId });
+  const openWork = (projectId) =>
+    navigation.navigate(ROUTES.activityList, { filter: { clientId, projectId } });
 
   return (
     <Section title="Projects" action={{ label: 'Add project', onPress: openForm }}>
@@ -21,7 +23,8 @@ export default function ProjectList({ clientId, rows }) {
             key={project.id}
             project={project}
             totals={totals}
-            onPress={() => openForm(project.id)}
+            onPress={() => (totals.all.count > 0 ? openWork(project.id) : openForm(project.id))}
+            onEdit={() => openForm(project.id)}
           />
         ))}
         {rows.length === 0 && (

@@ -17,6 +17,7 @@ import FormatPicker from './FormatPicker';
 import OptionPicker from './OptionPicker';
 import ReportPreview from './ReportPreview';
 import SummaryPreview from './SummaryPreview';
+import UnclassifiedRow from './UnclassifiedRow';
 import useExportOptions from './useExportOptions';
 
 const PREVIEW_BY_FORMAT = { csv: CsvPreview, text: ReportPreview, summary: SummaryPreview };
@@ -49,6 +50,7 @@ export default function ExportScreen({ route }) {
     >
       <FormatPicker value={options.format} onChange={(format) => changeOptions({ format })} />
       <ExportSettings options={options} onChange={changeOptions} onOpenPicker={setPickerField} />
+      {options.format === 'summary' && <UnclassifiedRow options={options} />}
       {entryCount === 0 ? (
         <EmptyExport options={options} onOpenPicker={setPickerField} />
       ) : (

@@ -29,9 +29,10 @@ export default function ExportSettings({ options, onChange, onOpenPicker }) {
   );
   const renderChoiceRow = (field, title, choices) =>
     renderPickerRow(field, title, choices.find(({ value }) => value === options[field]).label);
-  const renderSwitchRow = (field, title) => (
+  const renderSwitchRow = (field, title, subtitle) => (
     <SwitchRow
       title={title}
+      subtitle={subtitle}
       isOn={options[field]}
       onChange={(isOn) => onChange({ [field]: isOn })}
     />
@@ -46,7 +47,12 @@ export default function ExportSettings({ options, onChange, onOpenPicker }) {
       {hasSummary && hasProjects && renderPickerRow('projectId', 'Project', projectName)}
       {hasSummary && renderChoiceRow('summaryExtension', 'File type', FILE_TYPES)}
       {hasSummary && renderSwitchRow('hasAmounts', 'Show amounts')}
-      {hasSummary && renderSwitchRow('hasNotes', 'Show my notes')}
+      {hasSummary &&
+        renderSwitchRow(
+          'hasNotes',
+          'Show my notes',
+          options.hasNotes && 'The client will read them',
+        )}
     </RowGroup>
   );
 }

@@ -99,7 +99,7 @@ export default function SummaryPreview({ options }) {
       </Card>
       <Notice
         tone="neutral"
-        message="Never included: other clients, internal and unclassified work, your private note, and what you really earn."
+        message="Never included: other clients, internal and unclassified work, this client’s private note, and what you really earn."
       />
     </>
   );

@@ -68,9 +68,12 @@ export default function HeadlineCard({ totals, timer }) {
   );
 }
 
-function describeUnpaidShare({ all, unpaid }, { formatHours, formatPercent }) {
+function describeUnpaidShare({ all, unpaid, awaiting }, { formatHours, formatPercent }) {
   if (all.count === 0) return 'Work outside the agreed scope adds up here';
   const recorded = `the ${formatHours(all.durationSec)} you recorded`;
+  if (unpaid.count === 0 && awaiting.count > 0) {
+    return `Nothing unpaid so far, with ${formatHours(awaiting.durationSec)} still to classify`;
+  }
   if (unpaid.count === 0) return `Nothing unpaid in ${recorded}`;
   const share = unpaid.durationSec / all.durationSec;
   return share < 0.01

@@ -25,7 +25,7 @@ import TimeZoneReloader from './TimeZoneReloader';
 export default function HomeScreen() {
   const data = useData();
   const today = useToday();
-  const { monthTotals, awaitingSum, recentActivities } = useMemo(
+  const { monthTotals, previousMonthTotals, awaitingSum, recentActivities } = useMemo(
     () => buildHomeFigures(data, today),
     [data, today],
   );
@@ -46,7 +46,7 @@ export default function HomeScreen() {
       {timer && <RunningTimerCard timer={timer} />}
       <RowGroup>{suggestion && <StartAgainRow suggestion={suggestion} isLabeled />}</RowGroup>
       <RatePrompt />
-      <HomeNotices awaitingSum={awaitingSum} />
+      <HomeNotices awaitingSum={awaitingSum} previousMonthTotals={previousMonthTotals} />
       <Shortcuts />
       <BackupReminder />
       {recentActivities.length > 0 ? (

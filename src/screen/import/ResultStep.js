@@ -39,10 +39,11 @@ export default function ResultStep({ file, change, onUndone }) {
   const [undoProgress, setUndoProgress] = useProgress();
 
   const activities = change.activities.add;
-  const { range, durationSec, unclassifiedCount } = useMemo(
+  const { range, durationSec, unclassifiedCount, unpricedCount } = useMemo(
     () => ({
       ...summarizeEntries(activities),
       unclassifiedCount: activities.filter(({ workClass }) => workClass === null).length,
+      unpricedCount: activities.filter(({ rateApplied }) => rateApplied === 0).length,
     }),
     [activities],
   );
@@ -58,13 +59,14 @@ export default function ResultStep({ file, change, onUndone }) {
   });
 
   function renderFooter() {
-    if (isRunning && undoProgress !== null)
+    if (isRunning && undoProgress !== null) {
       return <Progress label="Undoing the import" fraction={undoProgress} />;
+    }
     if (unclassifiedCount === 0) return <Button label="Done" onPress={navigation.popToTop} />;
     return (
       <Button
         label={`Classify ${formatEntryCount(unclassifiedCount)}`}
-        onPress={() => navigation.navigate(ROUTES.classify)}
+        onPress={() => navigation.navigate(ROUTES.classify, { createdAt: activities[0].createdAt })}
       />
     );
   }
@@ -90,6 +92,14 @@ export default function ResultStep({ file, change, onUndone }) {
         />
       </EmptyState>
       <RowGroup>
+        {unpricedCount > 0 && (
+          <Row
+            leading={<IconTile icon="pricetag" tone="warning" />}
+            title="Set your clients’ rates"
+            subtitle={`${formatEntryCount(unpricedCount)} came without a rate`}
+            onPress={() => navigation.navigate(ROUTES.clients)}
+          />
+        )}
         <Row
           leading={<IconTile icon="list" tone="info" />}
           title="See the entries"

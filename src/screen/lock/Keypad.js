@@ -28,21 +28,21 @@ export default function Keypad({ digits, keySize, gap, isDisabled, onChange, onS
       ))}
       <View style={styles.row}>
         <KeypadKey
-          label="Confirm"
-          icon="checkmark"
-          variant={isLongEnough ? 'filled' : 'plain'}
-          size={keySize}
-          isDisabled={!isLongEnough}
-          onPress={onSubmit}
-        />
-        {renderDigitKey('0')}
-        <KeypadKey
           label="Delete last digit"
           icon="backspace-outline"
           variant="plain"
           size={keySize}
           isDisabled={digits === ''}
           onPress={() => onChange(digits.slice(0, -1))}
+        />
+        {renderDigitKey('0')}
+        <KeypadKey
+          label="Confirm"
+          icon="checkmark"
+          variant={isLongEnough ? 'filled' : 'plain'}
+          size={keySize}
+          isDisabled={!isLongEnough}
+          onPress={onSubmit}
         />
       </View>
     </View>

@@ -65,7 +65,7 @@ export default function ReportsScreen({ navigation, route }) {
         <Fragment key={JSON.stringify(report.filter)}>
           <UnpaidCard report={report} />
           <ReportTiles totals={report.totals} filter={report.filter} />
-          <EffectiveRateCard effectiveRate={report.effectiveRate} />
+          <EffectiveRateCard effectiveRate={report.effectiveRate} clientId={clientId} />
           <Section title="Repeated out-of-scope">
             <RepeatedWork rows={report.repeated} />
           </Section>

@@ -15,7 +15,7 @@ import DeleteAllDialog from './DeleteAllDialog';
 export default function DataSettings() {
   const { navigate } = useNavigation();
   const { hasDamagedText } = useDatabase();
-  const { dateText, statusText } = useLastBackup();
+  const { dateText } = useLastBackup();
   const [openDialog, setOpenDialog] = useState(null);
   const closeDialog = () => setOpenDialog(null);
 
@@ -55,7 +55,7 @@ export default function DataSettings() {
       {openDialog === 'deleteAll' && (
         <DeleteAllDialog
           title="Delete all data?"
-          message={`Every entry, client, project, audit and setting in Offscope is deleted from this phone. This cannot be undone. ${statusText}.`}
+          message="Every entry, client, project, audit and setting in Offscope is deleted from this phone. This cannot be undone."
           onDismiss={closeDialog}
         />
       )}

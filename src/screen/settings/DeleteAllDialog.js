@@ -5,6 +5,7 @@ import TextField from 'component/input/TextField';
 import { useDatabase } from 'context/DatabaseContext';
 import { useServices } from 'context/ServicesContext';
 import useAsyncAction from 'hooks/useAsyncAction';
+import useLastBackup from 'screen/backup/useLastBackup';
 
 const CONFIRMATION_WORD = 'DELETE';
 
@@ -12,6 +13,7 @@ const CONFIRMATION_WORD = 'DELETE';
 export default function DeleteAllDialog({ title, message, onDismiss }) {
   const { database } = useDatabase();
   const { files } = useServices();
+  const { statusText } = useLastBackup();
   const [text, setText] = useState('');
   const [deleteAllData, { isRunning, errorMessage }] = useAsyncAction(async () => {
     // The cache goes first: once the data is deleted, this dialog is gone and cannot show a failure.
@@ -22,7 +24,7 @@ export default function DeleteAllDialog({ title, message, onDismiss }) {
   return (
     <Dialog
       title={title}
-      message={message}
+      message={`${message} ${statusText}.`}
       errorMessage={errorMessage}
       action={{
         label: 'Delete all data',

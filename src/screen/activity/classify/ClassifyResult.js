@@ -11,14 +11,16 @@ import { useFormatter } from 'context/FormatterContext';
 export default function ClassifyResult({ answers, onUndo }) {
   const navigation = useNavigation();
   const { formatEntryCount } = useFormatter();
-  const awaitingCount = answers.filter((answer) => AWAITING_CLASSES.includes(answer)).length;
+  const awaitingCount = answers
+    .filter(({ workClass }) => AWAITING_CLASSES.includes(workClass))
+    .flatMap(({ activities }) => activities).length;
 
   return (
     <Screen title="Classify">
       <EmptyState
         icon="checkmark-done"
         tone="success"
-        title={awaitingCount === 0 ? 'Everything is classified' : 'That is all for now'}
+        title={awaitingCount === 0 ? 'All classified' : 'That is all for now'}
         message={
           awaitingCount === 0
             ? 'Your figures are up to date.'

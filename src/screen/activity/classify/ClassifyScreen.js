@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -7,6 +8,7 @@ import Screen from 'component/layout/Screen';
 import Section from 'component/layout/Section';
 import Row from 'component/row/Row';
 import RowGroup from 'component/row/RowGroup';
+import SwitchRow from 'component/row/SwitchRow';
 import { ROUTES } from 'constants/routes';
 import { SPACING } from 'constants/tokens';
 import { AWAITING_CLASSES, WORK_CLASSES } from 'constants/workClasses';
@@ -20,12 +22,17 @@ import useClassifyQueue from './useClassifyQueue';
 const MIN_COUNT_FOR_BULK_LINK = 10;
 
 /** Presents the activities awaiting classification one at a time. */
-export default function ClassifyScreen({ navigation }) {
+export default function ClassifyScreen({ navigation, route }) {
   const { bottom } = useSafeAreaInsets();
   const { formatNumber } = useFormatter();
-  const { activity, activityCount, answers, classifyActivity, skipActivity, undoAnswer } =
-    useClassifyQueue();
-  const position = `${formatNumber(answers.length + 1)} of ${formatNumber(activityCount)}`;
+  const { queue, similarActivities, answers, classifyActivities, skipActivity, undoAnswer } =
+    useClassifyQueue(route.params?.createdAt);
+  const [totalCount] = useState(queue.length);
+  // The switch applies to one activity, and is off again for the next.
+  const [switchedActivity, setSwitchedActivity] = useState(null);
+  const [activity] = queue;
+  const shouldIncludeSimilar = switchedActivity === activity;
+  const position = `${formatNumber(totalCount - queue.length + 1)} of ${formatNumber(totalCount)}`;
   useAnnouncement(activity ? position : 'Finished');
 
   if (!activity) return <ClassifyResult answers={answers} onUndo={undoAnswer} />;
@@ -44,9 +51,18 @@ export default function ClassifyScreen({ navigation }) {
         key={activity.id}
         contentContainerStyle={[styles.content, { paddingBottom: bottom + SPACING.sm }]}
       >
-        <View>
+        <View style={styles.subject}>
           <ActivitySummary activity={activity} />
-          {activityCount - answers.length >= MIN_COUNT_FOR_BULK_LINK && (
+          <RowGroup>
+            {similarActivities.length > 1 && (
+              <SwitchRow
+                title={`Include ${formatNumber(similarActivities.length - 1)} more with this note`}
+                isOn={shouldIncludeSimilar}
+                onChange={(isOn) => setSwitchedActivity(isOn ? activity : null)}
+              />
+            )}
+          </RowGroup>
+          {queue.length >= MIN_COUNT_FOR_BULK_LINK && (
             <LinkButton icon="list" label="Classify several at once" onPress={openList} />
           )}
         </View>
@@ -63,7 +79,9 @@ export default function ClassifyScreen({ navigation }) {
                 title={label}
                 subtitle={description}
                 accessory={null}
-                onPress={() => classifyActivity(value)}
+                onPress={() =>
+                  classifyActivities(shouldIncludeSimilar ? similarActivities : [activity], value)
+                }
               />
             ))}
           </RowGroup>
@@ -76,4 +94,5 @@ export default function ClassifyScreen({ navigation }) {
 // The classes sit at the bottom, so they stay under the thumb whatever the activity's height.
 const styles = StyleSheet.create({
   content: { flexGrow: 1, justifyContent: 'space-between', gap: SPACING.md, padding: SPACING.lg },
+  subject: { gap: SPACING.sm },
 });

@@ -7,12 +7,18 @@ import NoteField from 'component/input/NoteField';
 import RateField from 'component/input/RateField';
 import Screen from 'component/layout/Screen';
 import Section from 'component/layout/Section';
-import { isValidDuration } from 'domain/activityLog';
+import { getDurationProblem } from 'domain/timer';
 
 import ActivityActions from './ActivityActions';
 import TimingFields from './TimingFields';
 import useActivityForm from './useActivityForm';
 import ValueFooter from './ValueFooter';
+
+const MESSAGE_BY_PROBLEM = {
+  zero: 'This timer measured no time. Set how long you worked, and the entry will count.',
+  too_long: 'This timer ran for over 24 hours. Set when you finished, and the entry will count.',
+  long: 'This is over 12 hours. If you forgot the timer, set when you finished.',
+};
 
 /** Adds an activity or changes one. */
 export default function ActivityEditScreen({ route }) {
@@ -20,31 +26,37 @@ export default function ActivityEditScreen({ route }) {
     useActivityForm(route.params ?? {});
   const { values, fieldErrors, getFieldProps, updateValues } = form;
   const { durationSec } = timing;
+  const problem = original && getDurationProblem(original);
+  // A stored entry, such as a timer that was just stopped, mostly needs only its class.
+  const isClassFirst = Boolean(original) && !problem;
+
+  const classSection = (
+    <Section title="Class" isMinor>
+      <ClassGrid label="Class" {...getFieldProps('workClass')} />
+      <ScopeNote projectId={values.projectId} />
+    </Section>
+  );
 
   return (
     <Screen
       title={original ? 'Edit entry' : 'Add work'}
       footer={<ValueFooter form={form} durationSec={durationSec} rate={rate} />}
     >
-      {original && !isValidDuration(original.durationSec) && !isValidDuration(durationSec) && (
-        <Notice
-          tone="warning"
-          message={`This timer ${original.durationSec === 0 ? 'measured no time' : 'ran for over 24 hours'}. Set how long you worked, and the entry will count.`}
-        />
+      {problem && durationSec === original.durationSec && (
+        <Notice tone="warning" message={MESSAGE_BY_PROBLEM[problem]} />
       )}
       <AssignmentField value={values} error={fieldErrors.clientId} onChange={updateValues} />
+      {isClassFirst && classSection}
       <CategoryField {...getFieldProps('category')} />
       <TimingFields
         activityId={original?.id}
         timing={timing}
         edits={values.timingEdits}
         error={fieldErrors.timing}
+        shouldShowEnd={problem === 'long' || problem === 'too_long'}
         onChange={setTimingEdits}
       />
-      <Section title="Class" isMinor>
-        <ClassGrid label="Class" {...getFieldProps('workClass')} />
-        <ScopeNote projectId={values.projectId} />
-      </Section>
+      {!isClassFirst && classSection}
       <NoteField label="Note" placeholder="What was it about?" {...getFieldProps('note')} />
       <RateField
         label="Rate override"

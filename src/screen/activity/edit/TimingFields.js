@@ -4,8 +4,10 @@ import DateTimeField from 'component/input/DateTimeField';
 import FieldError from 'component/input/FieldError';
 import FieldGroup from 'component/input/FieldGroup';
 import Section from 'component/layout/Section';
+import { useFormatter } from 'context/FormatterContext';
 import { useToday } from 'context/TodayContext';
 import { getWallClocks } from 'domain/timing';
+import { addCalendarDays } from 'utils/calendar';
 
 import DurationChips from '../DurationChips';
 import DurationField from '../DurationField';
@@ -17,9 +19,17 @@ const PRESET_MINUTES = [5, 15, 30, 60, 120];
  * The date, the start, and either the duration or the end. `timing` is the result of `edits`, and
  * `onChange` receives the next edits.
  */
-export default function TimingFields({ activityId, timing, edits, error, onChange }) {
+export default function TimingFields({
+  activityId,
+  timing,
+  edits,
+  error,
+  shouldShowEnd,
+  onChange,
+}) {
   const today = useToday();
-  const [isUsingEndTime, setIsUsingEndTime] = useState(false);
+  const { formatDate } = useFormatter();
+  const [isUsingEndTime, setIsUsingEndTime] = useState(shouldShowEnd);
   const { start, end } = getWallClocks(timing);
 
   const setDuration = (durationSec) => onChange({ ...edits, durationSec, endTime: undefined });
@@ -33,6 +43,11 @@ export default function TimingFields({ activityId, timing, edits, error, onChang
   function setStartTime(startTime) {
     const length = isUsingEndTime ? { endTime: end.time } : { durationSec: timing.durationSec };
     if (startTime !== start.time) onChange({ date: start.date, startTime, ...length });
+  }
+
+  function getEndSuffix() {
+    if (end.date <= start.date) return '';
+    return end.date === addCalendarDays(start.date, 1) ? ', next day' : `, ${formatDate(end.date)}`;
   }
 
   return (
@@ -58,7 +73,7 @@ export default function TimingFields({ activityId, timing, edits, error, onChang
             mode="time"
             label="End"
             value={end.time}
-            suffix={end.date > start.date ? ', next day' : ''}
+            suffix={getEndSuffix()}
             onChange={setEndTime}
           />
         ) : (

@@ -4,6 +4,7 @@ import Button from 'component/button/Button';
 import Notice from 'component/card/Notice';
 import AppText from 'component/text/AppText';
 import FittedText from 'component/text/FittedText';
+import { MAX_DURATION_SEC } from 'constants/limits';
 import { SPACING } from 'constants/tokens';
 import { WORK_CLASS } from 'constants/workClasses';
 import { useFormatter } from 'context/FormatterContext';
@@ -33,7 +34,7 @@ export default function ValueFooter({ form, durationSec, rate }) {
       <View style={styles.row}>
         <View accessible style={styles.value}>
           <FittedText variant="title">
-            {isInternal ? 'No value' : formatMoney(valueCents)}
+            {isInternal || durationSec > MAX_DURATION_SEC ? 'No value' : formatMoney(valueCents)}
           </FittedText>
           <AppText variant="caption" color="secondary">
             {isInternal ? `${duration} of internal work` : `${duration} × ${formatRate(rate)}`}

@@ -1,12 +1,16 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
 import { DEFAULT_CATEGORY } from 'constants/categories';
+import { ROUTES } from 'constants/routes';
+import { useFeedback } from 'context/FeedbackContext';
 import { useFormatter } from 'context/FormatterContext';
+import { useToday } from 'context/TodayContext';
 import { addActivity, updateActivity } from 'domain/activities';
 import { findActivity } from 'domain/activityLog';
 import { getAvailableAssignment, getDefaultAssignment } from 'domain/assignment';
 import { resolveEditedRate } from 'domain/rates';
-import { resolveTiming } from 'domain/timing';
+import { addDefaultStart, resolveTiming } from 'domain/timing';
 import useCommand from 'hooks/useCommand';
 import useData from 'hooks/useData';
 import useForm from 'hooks/useForm';
@@ -19,7 +23,10 @@ import { formatNumberInput, parseNumberFields, parseNumberInput } from 'utils/nu
  */
 export default function useActivityForm({ activityId, ...newActivityParams }) {
   const data = useData();
-  const { locale } = useFormatter();
+  const navigation = useNavigation();
+  const today = useToday();
+  const { showMessage } = useFeedback();
+  const { formatWeekdayDate, locale } = useFormatter();
   const runCommand = useCommand();
   const [original] = useState(() => activityId && findActivity(data.activityLog, activityId));
   const [now, setNow] = useState(() => new Date());
@@ -36,18 +43,29 @@ export default function useActivityForm({ activityId, ...newActivityParams }) {
     if (original) await runCommand(updateActivity, { ...fields, id: original.id });
     else await runCommand(addActivity, fields);
     leaveScreen(navigateAway);
+    if (!original && values.timingEdits.date < today) confirmPastEntry(values.timingEdits.date);
   }
 
-  function setTimingEdits(timingEdits) {
+  // An entry on an earlier day may not appear on the screen that the user returns to.
+  function confirmPastEntry(date) {
+    showMessage(`Added to ${formatWeekdayDate(date)}`, {
+      label: 'Add another',
+      onPress: () => navigation.navigate(ROUTES.activityEdit, { date }),
+    });
+  }
+
+  function setTimingEdits(nextEdits) {
     setNow(new Date());
-    form.updateValues({ timingEdits });
+    form.updateValues({ timingEdits: nextEdits });
   }
 
   const rateOverride = parseNumberInput(form.values.rateOverride, locale.groupingSeparator).value;
+  const { timingEdits } = form.values;
+  const edits = original ? timingEdits : addDefaultStart(data.activityLog, timingEdits, today);
   return {
     form,
     original,
-    timing: resolveTiming(original, form.values.timingEdits, now),
+    timing: resolveTiming(original, edits, now),
     rate: resolveEditedRate(data, original, { ...form.values, rateOverride }).rate,
     inheritedRate: resolveEditedRate(data, original, { ...form.values, rateOverride: null }),
     setTimingEdits,

@@ -7,13 +7,16 @@ import FieldGroup from 'component/input/FieldGroup';
 import Screen from 'component/layout/Screen';
 import Section from 'component/layout/Section';
 import { useFeedback } from 'context/FeedbackContext';
+import { useFormatter } from 'context/FormatterContext';
 import { getActivity } from 'domain/activities';
 import { getSplitError, splitActivity } from 'domain/split';
+import { calculateValueCents } from 'domain/valuation';
 import useCommand from 'hooks/useCommand';
 import useData from 'hooks/useData';
 import useForm from 'hooks/useForm';
 import useLeaveGuard from 'hooks/useLeaveGuard';
 import { roundToMinute } from 'utils/duration';
+import { joinDetails } from 'utils/text';
 
 import ActivitySummary from '../ActivitySummary';
 import DurationChips from '../DurationChips';
@@ -25,6 +28,7 @@ const PRESET_MINUTES = [5, 10, 15, 30, 60];
 export default function ActivitySplitScreen({ route }) {
   const data = useData();
   const { showMessage } = useFeedback();
+  const { formatMoney } = useFormatter();
   const runCommand = useCommand();
   const [activity] = useState(() => getActivity(data, route.params.activityId));
   const halfDurationSec = roundToMinute(activity.durationSec / 2);
@@ -44,6 +48,11 @@ export default function ActivitySplitScreen({ route }) {
 
   const secondDuration = form.getFieldProps('secondDurationSec');
   const getRemainder = (durationSec) => Math.max(0, activity.durationSec - durationSec);
+
+  function describePart(name, durationSec, workClass) {
+    const part = { ...activity, durationSec, workClass };
+    return joinDetails(name, formatMoney(calculateValueCents(part, data.settings.roundingMinutes)));
+  }
 
   return (
     <Screen
@@ -67,10 +76,20 @@ export default function ActivitySplitScreen({ route }) {
         </FieldGroup>
         <FieldError message={getSplitError(activity, secondDuration.value)} />
       </Section>
-      <Section title="Class of the first part" isMinor>
+      <Section
+        title={describePart(
+          'First part',
+          getRemainder(secondDuration.value),
+          form.values.firstClass,
+        )}
+        isMinor
+      >
         <ClassGrid label="Class of the first part" {...form.getFieldProps('firstClass')} />
       </Section>
-      <Section title="Class of the second part" isMinor>
+      <Section
+        title={describePart('Second part', secondDuration.value, form.values.secondClass)}
+        isMinor
+      >
         <ClassGrid label="Class of the second part" {...form.getFieldProps('secondClass')} />
       </Section>
     </Screen>

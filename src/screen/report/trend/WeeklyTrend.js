@@ -25,7 +25,10 @@ export default function WeeklyTrend({ weeks, onOpenWeek }) {
   const plottedWeeks = useMemo(() => weeks.slice(-MAX_POINT_COUNT), [weeks]);
   const values = useMemo(() => plottedWeeks.map(getUnpaidCents), [plottedWeeks]);
   const valueTicks = listValueTicks(Math.max(...values));
-  const selectedWeek = plottedWeeks.find(({ key }) => key === selectedKey) ?? plottedWeeks.at(-1);
+  const selectedWeek =
+    plottedWeeks.find(({ key }) => key === selectedKey) ??
+    plottedWeeks.findLast((week) => week.totals.all.count > 0) ??
+    plottedWeeks.at(-1);
   const hasAverage = values.length >= MIN_POINT_COUNT_FOR_AVERAGE;
   const plotProps = { values, maxValue: valueTicks[0], width: plotWidth };
 
