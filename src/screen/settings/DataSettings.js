@@ -15,7 +15,7 @@ import DeleteAllDialog from './DeleteAllDialog';
 export default function DataSettings() {
   const { navigate } = useNavigation();
   const { hasDamagedText } = useDatabase();
-  const { dateText } = useLastBackup();
+  const { dateText, statusText } = useLastBackup();
   const [openDialog, setOpenDialog] = useState(null);
   const closeDialog = () => setOpenDialog(null);
 
