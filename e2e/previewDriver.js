@@ -1,3 +1,5 @@
+import { DOUBLE_TAP_MS } from 'constants/tokens';
+
 import { storeDataset } from '../dev/storeDataset';
 import { NOW } from '../test/factories';
 import { createFakeStore } from '../test/fakeStore';
@@ -14,7 +16,6 @@ export async function openApp(page, { rawEntries, ...dataset } = {}, query = '')
   await page.clock.setSystemTime(NOW);
   await page.addInitScript(seedLocalStorage, { ...store.getEntries(), ...rawEntries });
   await page.goto(`/${query}`);
-  await page.getByRole('heading').first().waitFor();
 }
 
 // Runs in the page before every load, but seeds only the first, so that a reload keeps changes.
@@ -29,13 +30,19 @@ export function getControl(page, role, name) {
   return page.getByRole(role, { name, exact: true }).first();
 }
 
-/** Taps buttons by name, one after another. */
-export async function tapButtons(page, ...names) {
-  for (const name of names) await getControl(page, 'button', name).tap();
+async function tapControl(page, role, name) {
+  await getControl(page, role, name).tap();
+  // A screen or dialog that the tap opens ignores touches for this long.
+  await page.waitForTimeout(DOUBLE_TAP_MS);
 }
 
-export const tapRadio = (page, name) => getControl(page, 'radio', name).tap();
-export const tapSwitch = (page, name) => getControl(page, 'switch', name).tap();
+/** Taps buttons by name, one after another. */
+export async function tapButtons(page, ...names) {
+  for (const name of names) await tapControl(page, 'button', name);
+}
+
+export const tapRadio = (page, name) => tapControl(page, 'radio', name);
+export const tapSwitch = (page, name) => tapControl(page, 'switch', name);
 export const fillField = (page, label, text) => getControl(page, 'textbox', label).fill(text);
 
 /** Sets the date or time field with this label to 'YYYY-MM-DD' or 'HH:mm'. */

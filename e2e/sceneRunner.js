@@ -1,6 +1,8 @@
 import { readdirSync } from 'node:fs';
 import { join } from 'node:path';
 
+import { expect } from '@playwright/test';
+
 import { openApp } from './previewDriver';
 
 const ANIMATION_SETTLE_MS = 450;
@@ -12,6 +14,8 @@ const ANIMATION_SETTLE_MS = 450;
  * @property {(sampleDataset: object) => object} [getDataset] Defaults to the sample dataset itself.
  * @property {(page: object) => Promise<void>} [preparePage] Runs before the app loads.
  * @property {(page: object) => Promise<void>} [performSteps] Leads from Home to the state.
+ * @property {boolean} [isSplash]
+ * @property {boolean} [hasRenderError] Any other scene fails if it ends on the error screen.
  */
 
 /** Returns the Scenes that the files in scenes/ export by default. */
@@ -25,8 +29,12 @@ export function listScenes() {
 export async function openScene(page, scene, sampleDataset, query) {
   await scene.preparePage?.(page);
   await openApp(page, scene.getDataset?.(sampleDataset) ?? sampleDataset, query);
+  if (!scene.isSplash) await page.getByRole('heading').first().waitFor();
   await scene.performSteps?.(page);
   await waitForAnimations(page);
+  await expect(page.getByText('This screen ran into a problem')).toHaveCount(
+    scene.hasRenderError ? 1 : 0,
+  );
 }
 
 /** Waits out fades and press feedback, which no locator can observe. */

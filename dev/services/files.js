@@ -16,12 +16,16 @@ async function clearCache() {
   [...blobsByUri.keys()].forEach(removeBlob);
 }
 
+// Returns false if a listener cancelled the download, which stands for a dismissed picker.
 function downloadFile({ uri, name }) {
   const isPrintOutput = blobsByUri.get(uri).type === 'text/html';
   const link = document.createElement('a');
   link.href = uri;
   link.download = isPrintOutput ? name.replace(/\.pdf$/, '.html') : name;
-  link.click();
+  document.body.append(link);
+  const isStarted = link.dispatchEvent(new MouseEvent('click', { cancelable: true }));
+  link.remove();
+  return isStarted;
 }
 
 function pickFile() {
@@ -44,10 +48,7 @@ export const files = {
   remove: async (uri) => removeBlob(uri),
   clearExports: clearCache,
   clearCache,
-  async saveToDirectory(file) {
-    downloadFile(file);
-    return 'completed';
-  },
+  saveToDirectory: async (file) => (downloadFile(file) ? 'completed' : 'cancelled'),
   pickFile,
   readBytes: async (uri) => new Uint8Array(await blobsByUri.get(uri).arrayBuffer()),
 };

@@ -51,6 +51,20 @@ export default [
   { name: 'export-share-closed', performSteps: (page) => openExport(page, 'Share') },
   { name: 'export-done', performSteps: (page) => openExport(page, 'Save to folder') },
   {
+    name: 'export-cancelled',
+    async performSteps(page) {
+      await openExport(page);
+      await page.evaluate(() =>
+        document.addEventListener(
+          'click',
+          (event) => event.target.download && event.preventDefault(),
+          true,
+        ),
+      );
+      await tapButtons(page, 'Save to folder');
+    },
+  },
+  {
     name: 'export-failed',
     async performSteps(page) {
       await openExport(page);

@@ -39,6 +39,15 @@ export default [
     performSteps: (page) => tapButtons(page, 'Start timer'),
   },
   { name: 'home-entry-to-correct', getDataset: addActivity({ durationSec: 0, workClass: null }) },
+  {
+    name: 'app-splash',
+    isSplash: true,
+    // The app shows its splash for as long as the fonts are loading.
+    preparePage: (page) =>
+      page.addInitScript(() => {
+        document.fonts.load = () => new Promise(() => {});
+      }),
+  },
   { name: 'app-damaged-data', getDataset: addCorruptChunk },
   {
     name: 'app-damaged-data-export',
@@ -46,7 +55,11 @@ export default [
     performSteps: (page) => tapButtons(page, 'Export it'),
   },
   { name: 'app-newer-version', getDataset: () => ({ rawEntries: { schemaVersion: '2' } }) },
-  { name: 'app-render-error', getDataset: addActivity({ localDate: 'invalid' }) },
+  {
+    name: 'app-render-error',
+    hasRenderError: true,
+    getDataset: addActivity({ localDate: 'invalid' }),
+  },
   {
     name: 'app-read-failure',
     preparePage: (page) =>

@@ -18,9 +18,7 @@ export default function EffectiveRateCard({ effectiveRate, clientId }) {
     projects.some(
       (project) => project.fixedFee !== null && (!clientId || project.clientId === clientId),
     );
-  const income = effectiveRate.hasFixedFee
-    ? 'Fixed fees and hourly pay'
-    : 'Billable and included hours at your rates';
+  const income = effectiveRate.hasFixedFee ? 'Fees and paid work' : 'Paid work';
 
   return (
     <Card accessible style={styles.card}>
@@ -29,8 +27,8 @@ export default function EffectiveRateCard({ effectiveRate, clientId }) {
         <FittedText variant="section">{formatRate(effectiveRate.rate)}</FittedText>
       </SpreadRow>
       <AppText variant="caption" color="secondary">
-        {`${income}, spread over your goodwill and unpaid hours too.`}
-        {hasUncountedFee && ' Fixed fees count only in All time.'}
+        {`${income}, spread over unpaid and goodwill hours too.`}
+        {hasUncountedFee && ' Fixed fees count in All time.'}
       </AppText>
     </Card>
   );

@@ -11,20 +11,22 @@ export default function Gradient({ style, children }) {
       colors={gradient}
       start={{ x: 0, y: 0 }}
       end={{ x: 1, y: 1 }}
-      style={[styles.gradient, style]}
+      style={[styles.clipped, style]}
     >
-      <View style={[styles.topRight, { backgroundColor: glows[0] }]} />
-      <View style={[styles.bottomLeft, { backgroundColor: glows[1] }]} />
+      <View style={[StyleSheet.absoluteFill, styles.clipped]}>
+        <View style={[styles.topRight, { backgroundColor: glows[0] }]} />
+        <View style={[styles.bottomLeft, { backgroundColor: glows[1] }]} />
+      </View>
       {children}
     </LinearGradient>
   );
 }
 
 const styles = StyleSheet.create({
-  gradient: { overflow: 'hidden' },
+  clipped: { overflow: 'hidden' },
   topRight: {
     position: 'absolute',
-    top: -110,
+    top: -124,
     right: -50,
     width: 220,
     height: 220,

@@ -14,6 +14,7 @@ import { isMissingOrNewer, mergeNamedRecords } from './mergeRecords';
  * @property {import('../changes').Change} change It removes nothing. On a phone with activities
  *   it changes no setting that has been set.
  * @property {Record<string, { addedCount: number, updatedCount: number }>} counts By collection.
+ * @property {boolean} isPhoneEmpty Whether the phone has no activities, and so takes all settings.
  * @property {boolean} hasChanges
  * @property {boolean} hasCurrencyConflict Whether the backup's amounts would be relabeled.
  */
@@ -58,6 +59,7 @@ export async function planRestore(data, { backup, onProgress }, { now }) {
   return {
     change,
     counts,
+    isPhoneEmpty: !hasActivities,
     hasChanges: Object.keys(change).length > 0,
     hasCurrencyConflict: hasActivities && isCurrencyDifferent(data.settings, backup.settings),
   };

@@ -38,10 +38,15 @@ export default function RestoreCounts({ backup, plan }) {
         icon="pricetag"
         tone="success"
         title="Settings"
-        subtitle={`Default rate, currency, week start and rounding ${
-          plan.change.settings ? 'come from the backup' : 'stay as they are on this phone'
-        }`}
+        subtitle={describeSettings(plan)}
       />
     </RowGroup>
   );
+}
+
+function describeSettings({ isPhoneEmpty, change }) {
+  const names = 'Default rate, currency, week start and rounding';
+  if (isPhoneEmpty) return `${names} come from the backup`;
+  if (change.settings) return 'A rate or currency that you have not set comes from the backup';
+  return `${names} stay as they are on this phone`;
 }

@@ -10,7 +10,6 @@ import ExpandableText from 'component/text/ExpandableText';
 import { ROUTES } from 'constants/routes';
 import { useFormatter } from 'context/FormatterContext';
 import { buildClientFigures } from 'domain/clientFigures';
-import { getProjectName } from 'domain/projects';
 import useData from 'hooks/useData';
 import { findById } from 'utils/collections';
 
@@ -59,7 +58,9 @@ export default function ClientDetailScreen({ navigation, route }) {
           <RecentWork
             activities={figures.recentActivities}
             filter={{ clientId }}
-            getTitle={(activity) => getProjectName(data.projects, activity.projectId)}
+            getTitle={(activity) =>
+              findById(data.projects, activity.projectId)?.name ?? client.name
+            }
           />
           {addWorkButton}
         </>

@@ -19,7 +19,7 @@ export default function EmptyExport({ options, onOpenPicker }) {
       <EmptyState
         icon="document-text"
         title="Nothing to export yet"
-        message="Record some work, then come back to export it."
+        message="Record some work first."
       >
         {renderButton('Add work', () => navigation.navigate(ROUTES.activityEdit))}
       </EmptyState>

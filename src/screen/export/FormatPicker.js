@@ -13,7 +13,7 @@ const FORMATS = [
   {
     format: 'text',
     title: 'Text report',
-    subtitle: 'This report, for you',
+    subtitle: 'The figures from Reports, for you',
     icon: 'document-text',
     tone: 'included',
   },

@@ -21,7 +21,7 @@ export default function EmptyList({ isFiltered, onAddWork, onClearFilters }) {
           <EmptyState
             icon="time-outline"
             title="No work recorded yet"
-            message="Everything you time or log is listed here by day."
+            message="Everything you record is listed here by day."
           >
             <Button label="Add work" onPress={onAddWork} />
           </EmptyState>
