@@ -1,10 +1,12 @@
 import { AWAITING_CLASSES } from 'constants/workClasses';
-import { getMonthRange, getPreviousMonthRange } from 'utils/calendar';
+import { addCalendarDays, getMonthRange, getPreviousMonthRange } from 'utils/calendar';
 
 import { listLatestActivities } from './activityLog';
 import { calculateFilteredTotals, calculateTotals } from './totals';
 
 const RECENT_ACTIVITY_COUNT = 5;
+// For this many days into a month, Home still shows the total of the month before.
+const PREVIOUS_MONTH_DAY_COUNT = 5;
 
 // A change replaces only the ActivityDays it touches, so only those are summed again.
 const awaitingSumByDay = new WeakMap();
@@ -14,7 +16,7 @@ const awaitingSumByDay = new WeakMap();
  * @param {string} today
  * @returns {{
  *   monthTotals: object,
- *   previousMonthTotals: object,
+ *   previousMonth: ?{ range: object, unpaidCents: number },
  *   awaitingSum: { count: number, valueCents: number },
  *   recentActivities: object[],
  * }} `awaitingSum` covers all dates.
@@ -30,10 +32,17 @@ export function buildHomeFigures(data, today) {
 
   return {
     monthTotals: calculateFilteredTotals(data, { range: getMonthRange(today) }),
-    previousMonthTotals: calculateFilteredTotals(data, { range: getPreviousMonthRange(today) }),
+    previousMonth: summarizePreviousMonth(data, today),
     awaitingSum,
     recentActivities: listLatestActivities(days, RECENT_ACTIVITY_COUNT),
   };
+}
+
+function summarizePreviousMonth(data, today) {
+  const range = getPreviousMonthRange(today);
+  if (today > addCalendarDays(range.endDate, PREVIOUS_MONTH_DAY_COUNT)) return null;
+  const unpaidCents = calculateFilteredTotals(data, { range }).unpaid.valueCents;
+  return unpaidCents > 0 ? { range, unpaidCents } : null;
 }
 
 function getAwaitingSum(day, roundingMinutes) {

@@ -6,19 +6,28 @@ export function yieldToEventLoop() {
 }
 
 /**
- * Visits every item, yielding between batches so that long work leaves the screen responsive.
+ * Visits items a batch at a time, yielding in between so that long work leaves the screen responsive.
  * @param {T[]} items
- * @param {(item: T, index: number) => void} visitItem
+ * @param {(batch: T[], startIndex: number) => void} visitBatch
  * @param {(fraction: number) => void} [onProgress] Called after each batch with a value up to 1.
  * @template T
  */
-export async function forEachInBatches(items, visitItem, onProgress) {
+export async function forEachBatch(items, visitBatch, onProgress) {
   for (let startIndex = 0; startIndex < items.length; startIndex += BATCH_SIZE) {
     if (startIndex > 0) await yieldToEventLoop();
-    const endIndex = Math.min(startIndex + BATCH_SIZE, items.length);
-    for (let index = startIndex; index < endIndex; index += 1) visitItem(items[index], index);
-    onProgress?.(endIndex / items.length);
+    const batch = items.slice(startIndex, startIndex + BATCH_SIZE);
+    visitBatch(batch, startIndex);
+    onProgress?.((startIndex + batch.length) / items.length);
   }
+}
+
+/** Like forEachBatch, but calls `visitItem(item, index)` for each item. */
+export function forEachInBatches(items, visitItem, onProgress) {
+  return forEachBatch(
+    items,
+    (batch, startIndex) => batch.forEach((item, index) => visitItem(item, startIndex + index)),
+    onProgress,
+  );
 }
 
 /**

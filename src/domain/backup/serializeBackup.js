@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 
 import { MAX_BACKUP_BYTES } from 'constants/limits';
-import { forEachInBatches } from 'utils/batches';
+import { forEachBatch } from 'utils/batches';
 import { AppError } from 'utils/errors';
 import { isWithinByteLimit } from 'utils/utf8';
 
@@ -12,14 +12,15 @@ import { BACKUP_FORMAT, BACKUP_VERSION, backupSettingsSchema } from './format';
  * @param {import('../changes').AppData} data
  * @param {Date} now
  * @param {(fraction: number) => void} [onProgress]
- * @returns {Promise<string>} The JSON text of a backup file, with one activity on each line.
+ * @returns {Promise<string>} The JSON text of a backup file.
  * @throws {AppError} If the file would be too large to restore.
  */
 export async function serializeBackup(data, now, onProgress) {
-  const activityLines = [];
-  await forEachInBatches(
+  const batchTexts = [];
+  await forEachBatch(
     listAllActivities(data.activityLog).filter((activity) => activity.state === 'done'),
-    (activity) => activityLines.push(JSON.stringify(activity)),
+    // Without their brackets, the batches join into one array.
+    (activities) => batchTexts.push(JSON.stringify(activities).slice(1, -1)),
     onProgress,
   );
 
@@ -32,7 +33,7 @@ export async function serializeBackup(data, now, onProgress) {
 "projects": ${JSON.stringify(data.projects)},
 "audits": ${JSON.stringify(data.audits)},
 "activities": [
-${activityLines.join(',\n')}
+${batchTexts.join(',\n')}
 ]}`;
 
   if (!isWithinByteLimit(text, MAX_BACKUP_BYTES)) {

@@ -5,7 +5,7 @@ import { listChronologically } from 'domain/activityLog';
 import { getClientName } from 'domain/clients';
 import { getWallClocks } from 'domain/timing';
 import { calculateValueCents, roundUpDuration } from 'domain/valuation';
-import { yieldToEventLoop } from 'utils/batches';
+import { forEachBatch } from 'utils/batches';
 import { indexById } from 'utils/collections';
 
 export const CSV_COLUMNS = [
@@ -22,7 +22,6 @@ export const CSV_COLUMNS = [
   'note',
 ];
 
-const ROWS_PER_BATCH = 1000;
 const NEWLINE = '\r\n';
 const FORMULA_PREFIXES = new Set(['=', '+', '-', '@', '\t', '\r', '\n']);
 
@@ -39,11 +38,9 @@ export async function buildCsv(data, filter, { hasDecimalComma = false } = {}) {
   const delimiter = hasDecimalComma ? ';' : ',';
 
   const chunks = [Papa.BYTE_ORDER_MARK, serializeRows([CSV_COLUMNS], delimiter)];
-  for (let startIndex = 0; startIndex < activities.length; startIndex += ROWS_PER_BATCH) {
-    if (startIndex > 0) await yieldToEventLoop();
-    const batch = activities.slice(startIndex, startIndex + ROWS_PER_BATCH);
-    chunks.push(serializeRows(batch.map(buildRow), delimiter));
-  }
+  await forEachBatch(activities, (batch) =>
+    chunks.push(serializeRows(batch.map(buildRow), delimiter)),
+  );
   return chunks.join('');
 }
 

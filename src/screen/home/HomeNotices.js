@@ -10,24 +10,18 @@ import { getAssignmentNames } from 'domain/assignment';
 import { findActiveAudit, findUnseenAudit } from 'domain/audit';
 import { listActivitiesToCorrect } from 'domain/timer';
 import useData from 'hooks/useData';
-import { addCalendarDays, getPreviousMonthRange } from 'utils/calendar';
 import { joinDetails } from 'utils/text';
 
 import AuditBanner from './AuditBanner';
 
-// For this many days into a month, Home still shows the total of the month before.
-const PREVIOUS_MONTH_DAY_COUNT = 5;
-
 /** One row for each thing that waits for the user. */
-export default function HomeNotices({ awaitingSum, previousMonthTotals }) {
+export default function HomeNotices({ awaitingSum, previousMonth }) {
   const navigation = useNavigation();
   const data = useData();
   const today = useToday();
   const { formatMoney, formatNumber, formatRange } = useFormatter();
   const activeAudit = findActiveAudit(data.audits, today);
   const unseenAudit = findUnseenAudit(data.audits, today);
-  const previousMonth = getPreviousMonthRange(today);
-  const isMonthNew = today <= addCalendarDays(previousMonth.endDate, PREVIOUS_MONTH_DAY_COUNT);
 
   return (
     <RowGroup>
@@ -49,12 +43,12 @@ export default function HomeNotices({ awaitingSum, previousMonthTotals }) {
           onPress={() => navigation.navigate(ROUTES.classify)}
         />
       )}
-      {isMonthNew && previousMonthTotals.unpaid.count > 0 && (
+      {previousMonth && (
         <Row
           leading={<IconTile icon="stats-chart" tone="unpaid" />}
-          title={`${formatMoney(previousMonthTotals.unpaid.valueCents)} unpaid last month`}
-          subtitle={`See the report for ${formatRange(previousMonth)}`}
-          onPress={() => navigation.navigate(ROUTES.reports, { range: previousMonth })}
+          title={`${formatMoney(previousMonth.unpaidCents)} unpaid last month`}
+          subtitle={`See the report for ${formatRange(previousMonth.range)}`}
+          onPress={() => navigation.navigate(ROUTES.reports, { range: previousMonth.range })}
         />
       )}
       {activeAudit && <AuditBanner audit={activeAudit} />}

@@ -25,7 +25,7 @@ import TimeZoneReloader from './TimeZoneReloader';
 export default function HomeScreen() {
   const data = useData();
   const today = useToday();
-  const { monthTotals, previousMonthTotals, awaitingSum, recentActivities } = useMemo(
+  const { monthTotals, previousMonth, awaitingSum, recentActivities } = useMemo(
     () => buildHomeFigures(data, today),
     [data, today],
   );
@@ -46,7 +46,7 @@ export default function HomeScreen() {
       {timer && <RunningTimerCard timer={timer} />}
       <RowGroup>{suggestion && <StartAgainRow suggestion={suggestion} isLabeled />}</RowGroup>
       <RatePrompt />
-      <HomeNotices awaitingSum={awaitingSum} previousMonthTotals={previousMonthTotals} />
+      <HomeNotices awaitingSum={awaitingSum} previousMonth={previousMonth} />
       <Shortcuts />
       <BackupReminder />
       {recentActivities.length > 0 ? (
