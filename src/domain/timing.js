@@ -49,10 +49,9 @@ export function getDisplayOffset({ startedAt, utcOffsetMinutes }) {
 /** Returns `{ start, end }`, the WallClocks to show for a Timing. */
 export function getWallClocks(timing) {
   const startMs = Date.parse(timing.startedAt);
-  const displayOffset = getDisplayOffset(timing);
   return {
-    start: convertToWallClock(startMs, displayOffset),
-    end: convertToWallClock(startMs + timing.durationSec * 1000, displayOffset),
+    start: convertToWallClock(startMs, timing.utcOffsetMinutes),
+    end: convertToWallClock(startMs + timing.durationSec * 1000, getDisplayOffset(timing)),
   };
 }
 

@@ -1,4 +1,4 @@
-const BATCH_SIZE = 500;
+const DEFAULT_BATCH_SIZE = 500;
 
 /** Resolves after pending touches and renders have had a turn. */
 export function yieldToEventLoop() {
@@ -9,13 +9,15 @@ export function yieldToEventLoop() {
  * Visits items a batch at a time, yielding in between so that long work leaves the screen responsive.
  * @param {T[]} items
  * @param {(batch: T[], startIndex: number) => void} visitBatch
- * @param {(fraction: number) => void} [onProgress] Called after each batch with a value up to 1.
+ * @param {{ batchSize?: number, onProgress?: (fraction: number) => void }} options `onProgress` is
+ *   called after each batch with a value up to 1.
  * @template T
  */
-export async function forEachBatch(items, visitBatch, onProgress) {
-  for (let startIndex = 0; startIndex < items.length; startIndex += BATCH_SIZE) {
+export async function forEachBatch(items, visitBatch, options) {
+  const { batchSize = DEFAULT_BATCH_SIZE, onProgress } = options;
+  for (let startIndex = 0; startIndex < items.length; startIndex += batchSize) {
     if (startIndex > 0) await yieldToEventLoop();
-    const batch = items.slice(startIndex, startIndex + BATCH_SIZE);
+    const batch = items.slice(startIndex, startIndex + batchSize);
     visitBatch(batch, startIndex);
     onProgress?.((startIndex + batch.length) / items.length);
   }
@@ -26,7 +28,7 @@ export function forEachInBatches(items, visitItem, onProgress) {
   return forEachBatch(
     items,
     (batch, startIndex) => batch.forEach((item, index) => visitItem(item, startIndex + index)),
-    onProgress,
+    { onProgress },
   );
 }
 

@@ -33,5 +33,10 @@ export function formatDuration(durationSec) {
 /** Formats seconds as a stopwatch does: "0:24:18". */
 export function formatStopwatch(durationSec) {
   const { hours, minutes, seconds } = splitDuration(durationSec);
-  return `${hours}:${String(minutes).padStart(2, '0')}:${String(seconds).padStart(2, '0')}`;
+  return `${hours}:${padTwoDigits(minutes)}:${padTwoDigits(seconds)}`;
+}
+
+/** Formats a whole number from 0 to 99 with two digits. */
+export function padTwoDigits(value) {
+  return value < 10 ? `0${value}` : `${value}`;
 }

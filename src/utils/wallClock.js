@@ -1,6 +1,6 @@
 import { parseISO } from 'date-fns/parseISO';
 
-import { MS_PER_MINUTE } from './duration';
+import { MS_PER_MINUTE, padTwoDigits } from './duration';
 
 /**
  * What a calendar and a clock show in some zone.
@@ -22,9 +22,22 @@ export function getUtcOffsetMinutes(epochMs) {
  * @returns {WallClock}
  */
 export function convertToWallClock(epochMs, fixedOffsetMinutes) {
+  return {
+    date: applyOffset(epochMs, fixedOffsetMinutes).toISOString().slice(0, 10),
+    time: convertToClockTime(epochMs, fixedOffsetMinutes),
+  };
+}
+
+/** Returns only the `time` of convertToWallClock, which is much faster. */
+export function convertToClockTime(epochMs, fixedOffsetMinutes) {
+  const date = applyOffset(epochMs, fixedOffsetMinutes);
+  return `${padTwoDigits(date.getUTCHours())}:${padTwoDigits(date.getUTCMinutes())}`;
+}
+
+// Returns a Date whose UTC fields show the wall clock.
+function applyOffset(epochMs, fixedOffsetMinutes) {
   const offsetMinutes = fixedOffsetMinutes ?? getUtcOffsetMinutes(epochMs);
-  const isoText = new Date(epochMs + offsetMinutes * MS_PER_MINUTE).toISOString();
-  return { date: isoText.slice(0, 10), time: isoText.slice(11, 16) };
+  return new Date(epochMs + offsetMinutes * MS_PER_MINUTE);
 }
 
 /**

@@ -21,7 +21,7 @@ export async function serializeBackup(data, now, onProgress) {
     listAllActivities(data.activityLog).filter((activity) => activity.state === 'done'),
     // Without their brackets, the batches join into one array.
     (activities) => batchTexts.push(JSON.stringify(activities).slice(1, -1)),
-    onProgress,
+    { onProgress },
   );
 
   const text = `{

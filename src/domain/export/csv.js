@@ -3,10 +3,11 @@ import Papa from 'papaparse';
 import { filterDays } from 'domain/activityFilter';
 import { listChronologically } from 'domain/activityLog';
 import { getClientName } from 'domain/clients';
-import { getWallClocks } from 'domain/timing';
+import { getDisplayOffset } from 'domain/timing';
 import { calculateValueCents, roundUpDuration } from 'domain/valuation';
 import { forEachBatch } from 'utils/batches';
 import { indexById } from 'utils/collections';
+import { convertToClockTime } from 'utils/wallClock';
 
 export const CSV_COLUMNS = [
   'date',
@@ -22,6 +23,7 @@ export const CSV_COLUMNS = [
   'note',
 ];
 
+const ROWS_PER_BATCH = 2000;
 const NEWLINE = '\r\n';
 const FORMULA_PREFIXES = new Set(['=', '+', '-', '@', '\t', '\r', '\n']);
 
@@ -38,9 +40,8 @@ export async function buildCsv(data, filter, { hasDecimalComma = false } = {}) {
   const delimiter = hasDecimalComma ? ';' : ',';
 
   const chunks = [Papa.BYTE_ORDER_MARK, serializeRows([CSV_COLUMNS], delimiter)];
-  await forEachBatch(activities, (batch) =>
-    chunks.push(serializeRows(batch.map(buildRow), delimiter)),
-  );
+  const addChunk = (batch) => chunks.push(serializeRows(batch.map(buildRow), delimiter));
+  await forEachBatch(activities, addChunk, { batchSize: ROWS_PER_BATCH });
   return chunks.join('');
 }
 
@@ -61,12 +62,11 @@ function createRowBuilder({ clients, projects, settings: { roundingMinutes } }, 
   const localizeDecimal = (text) => (hasDecimalComma ? text.replace('.', ',') : text);
 
   return (activity) => {
-    const { start, end } = getWallClocks(activity);
     const valuedSec = roundUpDuration(activity.durationSec, roundingMinutes);
     return [
       activity.localDate,
-      start.time,
-      end.time,
+      convertToClockTime(Date.parse(activity.startedAt), activity.utcOffsetMinutes),
+      convertToClockTime(Date.parse(activity.endedAt), getDisplayOffset(activity)),
       localizeDecimal(String(Math.round((valuedSec * 100) / 60) / 100)),
       escapeFormula(getClientName(clientsById.get(activity.clientId))),
       escapeFormula(projectsById.get(activity.projectId)?.name ?? ''),
