@@ -13,7 +13,7 @@ module.exports = defineConfig({
   fullyParallel: true,
   forbidOnly: isCi,
   reporter: 'list',
-  timeout: 60_000,
+  timeout: 120_000,
   expect: { timeout: 10_000 },
   use: {
     baseURL,

@@ -9,6 +9,7 @@ import { useToday } from 'context/TodayContext';
 import { buildExportFile, countExportedActivities } from 'domain/export/buildExportFile';
 import useData from 'hooks/useData';
 import useFileExport from 'hooks/useFileExport';
+import { joinDetails } from 'utils/text';
 
 import CsvPreview from './CsvPreview';
 import EmptyExport from './EmptyExport';
@@ -43,7 +44,10 @@ export default function ExportScreen({ route }) {
   return (
     <Screen
       title="Export"
-      subtitle={formatter.formatRange(options.range)}
+      subtitle={joinDetails(
+        formatter.formatRange(options.range),
+        entryCount === 0 && 'Nothing to export',
+      )}
       footer={
         <ExportButtons contentKey={options} isDisabled={entryCount === 0} onExport={exportFile} />
       }
